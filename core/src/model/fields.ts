@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+
+export const LANGUAGES = ['ko', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const regionCodeSchema = v.pipe(
+  v.string('must be a 10-digit region code, such as 1168000000'),
+  v.regex(/^\d{10}$/, 'must be a 10-digit region code, such as 1168000000')
+);
+
+const isReal = (text: string): boolean => !Number.isNaN(Date.parse(text));
+
+export const timestampSchema = v.pipe(
+  v.string('must be an ISO 8601 time with an offset'),
+  v.isoTimestamp('must be an ISO 8601 time with an offset'),
+  v.check(isReal, 'must be a real time')
+);
+
+export const dateSchema = v.pipe(v.string(), v.isoDate(), v.check(isReal));

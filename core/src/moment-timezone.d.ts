@@ -1,0 +1,5 @@
+declare module 'moment-timezone/moment-timezone.js' {
+  import moment from 'moment-timezone';
+
+  export default moment;
+}
