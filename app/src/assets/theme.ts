@@ -1,0 +1,108 @@
+import type { Sky } from '@weather-prep/core';
+import { createContext, createElement, useContext } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+export type Scheme = 'light' | 'dark';
+
+const light = {
+  text: '#303193',
+  textSoft: '#434752',
+  accent: '#2F5BD8',
+  onAccent: '#FFFFFF',
+  activeTab: '#2F5BD8',
+  screen: '#EEF4FB',
+  card: '#FFFFFF',
+  bar: '#E2ECF9',
+  border: '#D8E7F2',
+  /** The edge of a control or a chart mark: 3:1 against the card. */
+  outline: '#7C88A3',
+  danger: '#940214',
+  dangerFill: '#F8D7DA',
+  notice: '#0B5B71',
+  noticeFill: '#CBF1F5',
+  warm: '#B54708',
+  scrim: '#00000077',
+};
+export type Colors = typeof light;
+
+const dark: Colors = {
+  text: '#FFFFFF',
+  textSoft: '#A9AEBC',
+  accent: '#8FA9F2',
+  onAccent: '#101113',
+  activeTab: '#FFFFFF',
+  screen: '#101113',
+  card: '#191B22',
+  bar: '#282B34',
+  border: '#383C47',
+  outline: '#7B8193',
+  danger: '#FFB3B8',
+  dangerFill: '#4A1519',
+  notice: '#A5E4EE',
+  noticeFill: '#0E333C',
+  warm: '#FFB067',
+  scrim: '#000000AA',
+};
+
+export interface Theme {
+  scheme: Scheme;
+  colors: Colors;
+}
+
+export const THEMES: Record<Scheme, Theme> = {
+  light: { scheme: 'light', colors: light },
+  dark: { scheme: 'dark', colors: dark },
+};
+
+/** What is drawn over a sky gradient, in either theme. */
+export const ON_SKY = { text: '#FFFFFF', glass: '#00000033' };
+
+export const SYMBOL_COLORS = {
+  sun: '#FFC531',
+  moon: '#F3DE8A',
+  cloud: '#F7FAFF',
+  darkCloud: '#B7C3D6',
+  cloudEdge: '#7C88A3',
+  drop: '#3E8BFF',
+  dropOnSky: '#BFE0FF',
+};
+
+export type Gradient = [top: string, bottom: string];
+
+const BLUE: Gradient = ['#1746B8', '#2B6FD9'];
+const SLATE: Gradient = ['#34435E', '#5A6C8C'];
+const ICE: Gradient = ['#35527F', '#4F729F'];
+
+export const SKY_GRADIENTS: Record<Sky | 'night' | 'dullNight', Gradient> = {
+  clear: BLUE,
+  partly: BLUE,
+  cloudy: ['#294C94', '#4670B5'],
+  overcast: SLATE,
+  rain: ['#1F3350', '#3F5F85'],
+  snow: ICE,
+  sleet: ICE,
+  night: ['#0E1440', '#2A3283'],
+  dullNight: ['#141A2B', '#2F3A55'],
+};
+
+/** One family a file, so `fontWeight` is never set. */
+export const FONTS = {
+  light: 'Pretendard-Light',
+  regular: 'Pretendard-Regular',
+  bold: 'Pretendard-Bold',
+};
+
+export const SIZES = { margin: 16, target: 44, row: 48, column: 700 };
+
+const ThemeContext = createContext(THEMES.light);
+
+export const ThemeProvider = ({
+  scheme,
+  children,
+}: {
+  scheme: Scheme;
+  children?: ReactNode;
+}): ReactElement =>
+  createElement(ThemeContext, { value: THEMES[scheme] }, children);
+
+export const useTheme = (): Theme => useContext(ThemeContext);
