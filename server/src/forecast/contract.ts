@@ -1,0 +1,72 @@
+import type {
+  ForecastBundle,
+  Instant,
+  KoreaDate,
+  Precipitation,
+  Region,
+  Warning,
+} from '@weather-prep/core';
+
+/** When the day's quota runs short, subscribers are served before visitors. */
+export type Caller = 'visitor' | 'subscriber';
+
+export interface ObservedHour {
+  at: Instant;
+  /** Null when the station gave no usable reading, which is not a dry hour. */
+  precipitation: Precipitation | 'dry' | null;
+}
+
+export interface RecentObservations {
+  latest: ObservedHour | null;
+  hourBefore: ObservedHour | null;
+}
+
+export interface RegionWarning extends Warning {
+  /**
+   * The id of this episode at its highest level so far. An upgrade changes it;
+   * a reissue, an extension or a downgrade does not. Alert once for each.
+   */
+  alertId: string;
+}
+
+export interface ProviderHealth {
+  /** Each feed's newest copy; the figures are null for one that was never read. */
+  sources: Record<
+    string,
+    { issuedAt: string | null; ageSeconds: number | null; paused: boolean }
+  >;
+  quota: {
+    date: KoreaDate;
+    accounts: Record<string, { used: number; limit: number }>;
+  };
+}
+
+export interface BundleAnswer {
+  bundle: ForecastBundle;
+  /** False while a slow provider's reply may still improve the bundle. */
+  settled: boolean;
+}
+
+export class ForecastUnavailableError extends Error {
+  constructor() {
+    super('None of the weather and air-quality sources could be read.');
+    this.name = 'ForecastUnavailableError';
+  }
+}
+
+export interface ForecastService {
+  /** Rejects with `ForecastUnavailableError` when every source failed. */
+  bundleFor(region: Region, caller: Caller): Promise<ForecastBundle>;
+  /** A visitor's `bundleFor`, saying also whether the answer may be reused. */
+  answerFor(region: Region): Promise<BundleAnswer>;
+  recentObservations(region: Region): Promise<RecentObservations>;
+  /**
+   * What is in force or announced, with the region's areas merged so that one
+   * type has one level at a time. Null when the feed has no valid copy.
+   */
+  warningsFor(region: Region): Promise<RegionWarning[] | null>;
+  health(): Promise<ProviderHealth>;
+  /** Drops the copies and counts that nothing will read again. Run it hourly. */
+  purge(): Promise<void>;
+  close(): Promise<void>;
+}
