@@ -1,0 +1,97 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+
+import rateLimit from '@fastify/rate-limit';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifySchemaCompiler,
+  type FastifyTypeProvider,
+  LogController,
+} from 'fastify';
+import * as v from 'valibot';
+
+import { MINUTE } from '@weather-prep/core';
+
+import type { Settings } from '../settings.ts';
+import { answerError, badField, Problem, sendProblem } from './problem.ts';
+
+export const MOST_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 15_000;
+const ADDRESSES_TRACKED = 100_000;
+
+declare module 'fastify' {
+  interface FastifySchema {
+    /** The route's line in the OpenAPI file. */
+    summary?: string;
+  }
+}
+
+interface ValibotTypes extends FastifyTypeProvider {
+  validator: this['schema'] extends v.GenericSchema
+    ? v.InferOutput<this['schema']>
+    : unknown;
+}
+
+/**
+ * A route gives valibot schemas as `schema: { summary, params, querystring, body, response: { 200 } }`.
+ * Its handler gets the parsed values; `response` only documents.
+ */
+export type Api = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ValibotTypes
+>;
+
+const compileValidator: FastifySchemaCompiler<v.GenericSchema> =
+  ({ schema, httpPart = 'request' }) =>
+  (input) => {
+    const result = v.safeParse(schema, input, { abortEarly: true });
+    if (result.success) return { value: result.output };
+    const [issue] = result.issues;
+    return {
+      error: badField(
+        v.getDotPath(issue) ?? httpPart,
+        issue.input === undefined ? 'is required' : issue.message
+      ),
+    };
+  };
+
+/** The HTTP side with no routes yet: validation, limits and errors. */
+export const createApi = async (
+  settings: Pick<Settings, 'rateLimit' | 'trustProxy'>,
+  log: FastifyBaseLogger
+): Promise<Api> => {
+  const api = Fastify({
+    loggerInstance: log,
+    // Paths hold install ids, and a logger for each request slows /forecast.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    bodyLimit: MOST_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ValibotTypes>();
+
+  api.setValidatorCompiler(compileValidator);
+  api.setSerializerCompiler(() => JSON.stringify);
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler((_request, reply) => {
+    sendProblem(reply, new Problem(404, 'No such route.'));
+  });
+
+  if (settings.rateLimit > 0) {
+    await api.register(rateLimit, {
+      max: settings.rateLimit,
+      timeWindow: MINUTE,
+      cache: ADDRESSES_TRACKED,
+      addHeadersOnExceeding: {
+        'x-ratelimit-limit': false,
+        'x-ratelimit-remaining': false,
+        'x-ratelimit-reset': false,
+      },
+    });
+  }
+  return api;
+};

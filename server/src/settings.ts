@@ -1,0 +1,111 @@
+import * as v from 'valibot';
+
+const NO_KEY = `is not set, and the server never passes sample weather off as real.
+  Make an account at https://www.data.go.kr, apply for the KMA and AirKorea services
+  listed in docs/server.md, and set DATA_GO_KR_KEY to the account's key.
+  To look around without a key, run "npm start".`;
+
+const wholeNumber = (
+  least: number,
+  most: number
+): v.GenericSchema<string, number> => {
+  const message = `must be a whole number from ${least} to ${most}`;
+  return v.pipe(
+    v.string(),
+    v.digits(message),
+    v.transform(Number),
+    v.minValue(least, message),
+    v.maxValue(most, message)
+  );
+};
+
+const WEB_ADDRESS = 'must be an http(s) URL with no user name or password';
+const webAddress = v.pipe(
+  v.string(),
+  v.url(WEB_ADDRESS),
+  v.regex(/^https?:\/\/[^@/]+(\/|$)/, WEB_ADDRESS)
+);
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+const environmentSchema = v.object(
+  {
+    DATA_GO_KR_KEY: v.string(),
+    PROVIDER_URL: v.optional(webAddress, 'https://apis.data.go.kr'),
+    PROVIDER_QUOTA: v.optional(wholeNumber(1, 1e12), '10000'),
+    HOST: v.optional(v.string(), '127.0.0.1'),
+    PORT: v.optional(wholeNumber(0, 65_535), '8787'),
+    DATA_DIR: v.optional(v.string(), 'data'),
+    DATABASE_URL: v.optional(
+      v.pipe(
+        v.string(),
+        v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      )
+    ),
+    RATE_LIMIT: v.optional(wholeNumber(0, 1e12), '1200'),
+    TRUST_PROXY: v.optional(v.string(), 'loopback'),
+    PUSH_RELAY_URL: v.optional(webAddress),
+    LOG_LEVEL: v.optional(
+      v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
+      'info'
+    ),
+    SAMPLE_WEATHER: v.optional(v.picklist(['0', '1'], 'must be 0 or 1'), '0'),
+  },
+  NO_KEY
+);
+
+export interface Settings {
+  /** As the operator gave it, in either of the portal's two encodings. */
+  providerKey: string;
+  providerUrl: string;
+  /** KMA calls a day. */
+  providerQuota: number;
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl: string | null;
+  /** Requests a minute for one address; 0 for no limit. */
+  rateLimit: number;
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustProxy: string;
+  pushRelayUrl: string | null;
+  logLevel: (typeof LOG_LEVELS)[number];
+  /** The providers are stand-ins, and every bundle must say so. */
+  sampleWeather: boolean;
+}
+
+export class SettingsError extends Error {}
+
+/** Reports every wrong setting at once, and never repeats a value, which may be a secret. */
+export const readSettings = (
+  environment: Record<string, string | undefined>
+): Settings => {
+  const given = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const result = v.safeParse(environmentSchema, Object.fromEntries(given), {
+    abortPipeEarly: true,
+  });
+  if (!result.success) {
+    throw new SettingsError(
+      result.issues
+        .map((issue) => `${v.getDotPath(issue)} ${issue.message}`)
+        .join('\n')
+    );
+  }
+  const { output } = result;
+  return {
+    providerKey: output.DATA_GO_KR_KEY,
+    providerUrl: output.PROVIDER_URL,
+    providerQuota: output.PROVIDER_QUOTA,
+    host: output.HOST,
+    port: output.PORT,
+    dataDir: output.DATA_DIR,
+    databaseUrl: output.DATABASE_URL ?? null,
+    rateLimit: output.RATE_LIMIT,
+    trustProxy: output.TRUST_PROXY,
+    pushRelayUrl: output.PUSH_RELAY_URL ?? null,
+    logLevel: output.LOG_LEVEL,
+    sampleWeather: output.SAMPLE_WEATHER === '1',
+  };
+};
