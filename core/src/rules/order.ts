@@ -1,0 +1,65 @@
+import type { Warning, WarningType } from '../model/bundle.ts';
+import type { Item } from './thresholds.ts';
+import type { ItemVerdict, Level } from './verdict.ts';
+
+const IMPORTANCE: readonly Item[] = [
+  'umbrella',
+  'mask',
+  'outer',
+  'water',
+  'sunscreen',
+  'parasol',
+];
+const PROMINENCE: readonly Level[] = [
+  'needed',
+  'maybe',
+  'unknown',
+  'no',
+  'notForecast',
+];
+
+const WARNING_ITEM: Record<WarningType, Item> = {
+  heavyRain: 'umbrella',
+  heavySnow: 'umbrella',
+  typhoon: 'umbrella',
+  heatWave: 'water',
+  coldWave: 'outer',
+};
+
+const importance = (
+  { item }: ItemVerdict,
+  warnings: readonly Warning[]
+): number =>
+  IMPORTANCE.indexOf(item) -
+  (warnings.some(({ type }) => WARNING_ITEM[type] === item)
+    ? IMPORTANCE.length
+    : 0);
+
+/** For widgets and alerts, which leave "maybe" out. An active warning's item comes first. */
+export const neededInOrder = (
+  verdicts: readonly ItemVerdict[],
+  warnings: readonly Warning[]
+): ItemVerdict[] =>
+  verdicts
+    .filter(({ level }) => level === 'needed')
+    .sort((a, b) => importance(a, warnings) - importance(b, warnings));
+
+/** For the checklist and the summary: rain that is falling leads, and a thin layer on a hot day trails. */
+export const checklistOrder = (
+  verdicts: readonly ItemVerdict[],
+  warnings: readonly Warning[]
+): ItemVerdict[] => {
+  const isHot = verdicts.some(
+    ({ item, level }) => item === 'water' && level === 'needed'
+  );
+  const rank = (verdict: ItemVerdict): number => {
+    if (verdict.reasonKey === 'umbrella.rainNow') return -2 * IMPORTANCE.length;
+    if (verdict.reasonKey === 'outer.swingC' && isHot) return IMPORTANCE.length;
+    return importance(verdict, warnings);
+  };
+  return [...verdicts].sort(
+    (a, b) =>
+      PROMINENCE.indexOf(a.level) - PROMINENCE.indexOf(b.level) ||
+      rank(a) - rank(b)
+  );
+};

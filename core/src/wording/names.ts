@@ -1,0 +1,45 @@
+import type { Sky, Warning } from '../model/bundle.ts';
+import type { Language } from '../model/fields.ts';
+import type { Grade } from '../rules/grades.ts';
+import { layerOf } from '../rules/layer.ts';
+import type { Item } from '../rules/thresholds.ts';
+import type { ItemVerdict, Level } from '../rules/verdict.ts';
+import { translator } from './translator.ts';
+
+export const itemName = (lang: Language, item: Item): string =>
+  translator(lang)(`item.${item}`);
+
+/** The item's name, but an outer layer says which kind. */
+export const itemLabel = (lang: Language, verdict: ItemVerdict): string =>
+  translator(lang)(`item.${layerOf(verdict) ?? verdict.item}`);
+
+export const levelWord = (lang: Language, level: Level): string =>
+  translator(lang)(`level.${level}`);
+
+export const gradeName = (lang: Language, grade: Grade): string =>
+  translator(lang)(`grade.${grade}`);
+
+export const skyName = (lang: Language, sky: Sky | null | undefined): string =>
+  translator(lang)(`sky.${sky ?? 'unknown'}`);
+
+export const warningName = (
+  lang: Language,
+  { type, level, severe }: Pick<Warning, 'type' | 'level' | 'severe'>
+): string => {
+  const t = translator(lang);
+  return sentenceCase(
+    t(`warning.${severe ? 'severe' : level}`, { type: t(`warning.${type}`) })
+  );
+};
+
+export const sentenceCase = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "a, b and c" */
+export const listOf = (lang: Language, names: readonly string[]): string =>
+  names.length < 2
+    ? names.join('')
+    : translator(lang)('and', {
+        first: names.slice(0, -1).join(', '),
+        last: names.slice(-1).join(''),
+      });

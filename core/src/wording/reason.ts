@@ -1,0 +1,173 @@
+import { isPrecipitation } from '../model/bundle.ts';
+import type { Language } from '../model/fields.ts';
+import { roundWhole } from '../numbers.ts';
+import { gradeOf } from '../rules/grades.ts';
+import type { Scale } from '../rules/grades.ts';
+import { gapsIn, levelOf } from '../rules/judge.ts';
+import { layerOf } from '../rules/layer.ts';
+import { MEASURE_UNITS } from '../rules/thresholds.ts';
+import type { Measure } from '../rules/thresholds.ts';
+import type { Condition, ItemVerdict, Sample } from '../rules/verdict.ts';
+import { HOUR, koreaClock, koreaHour } from '../time.ts';
+import { formatMeasure, formatTemp, NO_VALUE } from './figures.ts';
+import { gradeName, listOf, sentenceCase } from './names.ts';
+import { translator } from './translator.ts';
+
+const GRADED_BY: Partial<Record<Measure, Scale>> = {
+  uvIndex: 'uv',
+  middayUv: 'uv',
+  pm10: 'pm10',
+  pm25: 'pm25',
+  airGrade: 'airGrade',
+};
+
+const gradeWord = (
+  lang: Language,
+  measure: Measure,
+  value: number | null
+): string => {
+  const scale = GRADED_BY[measure];
+  return scale && value !== null
+    ? gradeName(lang, gradeOf(scale, value))
+    : NO_VALUE;
+};
+
+/** A measure's figure exactly as it was judged. */
+export const exactFigure = (
+  lang: Language,
+  measure: Measure,
+  value: number | null | undefined
+): string => {
+  const unit = MEASURE_UNITS[measure];
+  if (value == null) return NO_VALUE;
+  if (unit === 'flag') return translator(lang)(value ? 'yes' : 'no');
+  return unit === 'grade'
+    ? gradeWord(lang, measure, value)
+    : formatMeasure(lang, unit, value);
+};
+
+/** Whole degrees, unless rounding would seem to cross the threshold. */
+const shortFigure = (lang: Language, condition: Condition): string => {
+  const { measure, value } = condition;
+  const isSafe =
+    value !== null &&
+    levelOf(condition, roundWhole(value)) === levelOf(condition, value);
+  return MEASURE_UNITS[measure] === 'celsius' && isSafe
+    ? formatTemp(value)
+    : exactFigure(lang, measure, value);
+};
+
+/** The samples that reach the condition's own level, in time order. */
+export const crossings = (condition: Condition): Sample[] =>
+  condition.samples.filter(
+    ({ value }) =>
+      value !== null && levelOf(condition, value) === condition.level
+  );
+
+const halfOfDay = (first: Sample, last: Sample): string => {
+  if (koreaHour(last.at) < 12) return 'morning';
+  return koreaHour(first.at) < 12 ? 'allDay' : 'afternoon';
+};
+
+/** "15:00–18:00", or "in the afternoon" where the forecast has no hours. */
+const spanOf = (lang: Language, condition: Condition): string => {
+  const t = translator(lang);
+  const samples = crossings(condition);
+  const [first] = samples;
+  const last = samples[samples.length - 1];
+  if (!first || !last) return '';
+  if (samples.some(({ basis }) => basis === 'halfDay'))
+    return t(`when.${halfOfDay(first, last)}`);
+  const span = `${koreaClock(first.at)}–${koreaClock(last.at + HOUR).replace('00:00', '24:00')}`;
+  return last.at - first.at >= samples.length * HOUR
+    ? t('when.onAndOff', { span })
+    : span;
+};
+
+/** What falls, by name: any snow among the wet hours is said, since it changes the day more. */
+export const fallOf = (condition: Condition): string => {
+  const kinds = new Set(
+    crossings(condition)
+      .map(({ sky }) => sky)
+      .filter(isPrecipitation)
+  );
+  return kinds.size > 1 ? 'mixed' : ([...kinds][0] ?? 'rain');
+};
+
+/** The words that any sentence about a verdict can draw on. */
+export const factsOf = (
+  lang: Language,
+  verdict: ItemVerdict
+): Record<string, string> => {
+  const t = translator(lang);
+  const { deciding } = verdict;
+  const fall = fallOf(deciding);
+  return {
+    value: shortFigure(lang, deciding),
+    grade: gradeWord(lang, deciding.measure, deciding.value),
+    time: deciding.peak ? koreaClock(deciding.peak.at) : NO_VALUE,
+    span: spanOf(lang, deciding),
+    fall: t(`fall.${fall}`),
+    falls: t(`falls.${fall}`),
+    fallingNow: t(`fallingNow.${fall}`),
+    take: t(`take.${layerOf(verdict) ?? verdict.item}`),
+    layer: t(`layer.${layerOf(verdict) ?? 'jacket'}`),
+  };
+};
+
+/** The kinds of data for want of which these verdicts have no answer, such as "UV and dust". */
+export const missingTopics = (
+  lang: Language,
+  verdicts: readonly ItemVerdict[]
+): string => {
+  const gaps = verdicts
+    .filter(({ level }) => level === 'unknown' || level === 'notForecast')
+    .flatMap(({ conditions }) => gapsIn(conditions));
+  return listOf(lang, [
+    ...new Set(gaps.map(({ measure }) => translator(lang)(`topic.${measure}`))),
+  ]);
+};
+
+const notNeededKey = ({ item, deciding, conditions }: ItemVerdict): string => {
+  if (
+    deciding.value === null ||
+    (deciding.value === 0 && deciding.measure === 'uvIndex')
+  )
+    return `no.${item}Over`;
+  if (item === 'mask' && conditions.some(({ excuse }) => excuse))
+    return 'no.maskReadingOnly';
+  if (item === 'outer' && deciding.peak?.basis === 'day')
+    return 'no.outerByDay';
+  return item === 'umbrella' && deciding.value === 0
+    ? 'no.umbrellaDry'
+    : `no.${item}`;
+};
+
+const firedKey = ({ item, level, deciding, isToday }: ItemVerdict): string => {
+  const { measure, peak } = deciding;
+  if (level === 'maybe' && item === 'mask') return 'maybe.mask';
+  if (level === 'maybe' && item === 'umbrella') {
+    // KMA files exactly the "maybe" figure for every dry, overcast hour.
+    const isOnlyCloud =
+      deciding.value === deciding.maybe &&
+      crossings(deciding).every(({ sky }) => sky === 'overcast');
+    return isOnlyCloud ? 'maybe.overcast' : 'maybe.umbrella';
+  }
+  if (measure === 'airGrade')
+    return isToday ? 'fired.airTurns' : 'fired.airGrade';
+  const isTimed = measure === 'maxC' || measure === 'minFeelsC';
+  return `fired.${measure}${isTimed && peak?.basis !== 'hour' ? `_${peak?.basis}` : ''}`;
+};
+
+/** A card's one line: why, and when. */
+export const reasonLine = (lang: Language, verdict: ItemVerdict): string => {
+  const t = translator(lang);
+  const { level } = verdict;
+  if (level === 'unknown' || level === 'notForecast') {
+    return sentenceCase(
+      t(`reason.${level}`, { topics: missingTopics(lang, [verdict]) })
+    );
+  }
+  const key = level === 'no' ? notNeededKey(verdict) : firedKey(verdict);
+  return sentenceCase(t(`reason.${key}`, factsOf(lang, verdict)));
+};

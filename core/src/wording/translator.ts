@@ -1,0 +1,39 @@
+import { createInstance } from 'i18next';
+
+import type { Language } from '../model/fields.ts';
+import enAdvice from './i18n/en/advice.json';
+import enEvidence from './i18n/en/evidence.json';
+import koAdvice from './i18n/ko/advice.json';
+import koEvidence from './i18n/ko/evidence.json';
+
+export const CORE_STRINGS = {
+  en: {
+    advice: enAdvice,
+    evidence: enEvidence,
+  },
+  ko: {
+    advice: koAdvice,
+    evidence: koEvidence,
+  },
+};
+
+const strings = createInstance({
+  resources: CORE_STRINGS,
+  defaultNS: 'advice',
+  fallbackLng: false,
+  initAsync: false,
+  // The sentences go to native text views and JSON, never into markup.
+  interpolation: { escapeValue: false },
+});
+void strings.init();
+
+/** A key outside the `advice` namespace takes its prefix, as in `evidence:met`. */
+export type Translate = (
+  key: string,
+  values?: Record<string, string | number>
+) => string;
+
+export const translator =
+  (lang: Language): Translate =>
+  (key, values) =>
+    strings.t(key, { lng: lang, replace: values });
