@@ -34,3 +34,13 @@ export interface Place {
   /** What tells it from its namesakes: "서울", "Gangnam-gu, Seoul". */
   parent: Record<Language, string>;
 }
+
+/** One row of search results. A region appears at most once. */
+export interface RegionMatch {
+  region: Region;
+  /**
+   * Set when the query named a neighbourhood that has no forecast of its own,
+   * such as 마곡동. `region` is then its district, and the picker says so.
+   */
+  alias: Record<Language, string> | null;
+}

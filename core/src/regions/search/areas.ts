@@ -1,0 +1,64 @@
+import type { Language } from '../../model/fields.ts';
+import { SEJONG_DISTRICT } from '../codes.ts';
+import { isInGwangju, PROVINCES } from '../provinces.ts';
+import { cellAt, type RegionRows } from '../rows.ts';
+import { SYNONYM_SEPARATOR } from './pattern.ts';
+
+/** A province or district, with every name it goes by on one line. */
+export interface Area {
+  row: number;
+  /** The row after its last descendant. */
+  endRow: number;
+  isProvince: boolean;
+  synonyms: string;
+}
+
+function synonymsOf(code: string, name: string, lang: Language): string[] {
+  const province = PROVINCES[code];
+  if (province) {
+    return [name, province.shortName, ...province.otherNames.split(' ')];
+  }
+  if (code === SEJONG_DISTRICT) return [];
+  // A district of a city, such as 수원시 장안구, answers to either part.
+  const parts = name.split(lang === 'ko' ? ' ' : ', ');
+  return isInGwangju(code) ? [...parts, '광주광역시', '광주시'] : parts;
+}
+
+export function areasOf(rows: RegionRows, lang: Language): Area[] {
+  const { codes } = rows.table;
+  const names = rows.names(lang);
+  const areas: Area[] = [];
+  let province: Area | undefined;
+  let latest: Area | undefined;
+  codes.forEach((code, row) => {
+    if (code % 1e5 !== 0) return;
+    const isProvince = code % 1e8 === 0;
+    if (latest && !latest.isProvince) latest.endRow = row;
+    if (province && isProvince) province.endRow = row;
+    latest = {
+      row,
+      endRow: codes.length,
+      isProvince,
+      synonyms: synonymsOf(String(code), cellAt(names, row), lang).join(
+        SYNONYM_SEPARATOR
+      ),
+    };
+    if (isProvince) province = latest;
+    areas.push(latest);
+  });
+  return areas;
+}
+
+/** Each synonym as `wordsOf` would spell it, with and without its unit. */
+export function spellingsOf(areas: Area[]): Set<string> {
+  const line = areas
+    .map((area) => area.synonyms)
+    .join(SYNONYM_SEPARATOR)
+    .toLowerCase();
+  const withoutUnits = line.replace(/(?:[시군구도]|-\w+)(?=\||$)/g, '');
+  return new Set(
+    [line.replace(/-/g, ''), withoutUnits]
+      .join(SYNONYM_SEPARATOR)
+      .split(SYNONYM_SEPARATOR)
+  );
+}
