@@ -1,3 +1,5 @@
+export * from './alerts/summary.ts';
+export * from './alerts/weather.ts';
 export * from './bundle/halfDay.ts';
 export * from './bundle/merge.ts';
 export * from './bundle/stamps.ts';

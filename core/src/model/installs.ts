@@ -23,6 +23,8 @@ const discardedCoordinate = v.optional(
   v.nullable(v.number('must be a number or null'))
 );
 
+const NOT_A_TOKEN = 'must be at most 4096 printable ASCII characters';
+
 export const alertPrefsSchema = v.object({
   installId: v.optional(installIdSchema),
   summary: toggle,
@@ -39,7 +41,15 @@ export const alertPrefsSchema = v.object({
   lat: discardedCoordinate,
   lon: discardedCoordinate,
   tz: v.optional(v.literal('Asia/Seoul', 'must be Asia/Seoul')),
-  pushToken: v.optional(v.nullable(v.pipe(v.string(), v.maxLength(4096)))),
+  pushToken: v.optional(
+    v.nullable(
+      v.pipe(
+        v.string(NOT_A_TOKEN),
+        v.maxLength(4096, NOT_A_TOKEN),
+        v.regex(/^[ -~]*$/, NOT_A_TOKEN)
+      )
+    )
+  ),
   locale: v.optional(v.picklist(LANGUAGES, 'must be ko or en')),
 });
 export type AlertPrefs = v.InferOutput<typeof alertPrefsSchema>;
@@ -55,6 +65,7 @@ export const alertSchema = v.object({
   expiresAt: timestampSchema,
 });
 export type Alert = v.InferOutput<typeof alertSchema>;
+export type AlertText = Pick<Alert, 'title' | 'body'>;
 
 /** Send `cursor` back as `?after=` to get only what is new. */
 export const inboxSchema = v.object({
@@ -81,8 +92,19 @@ export const MOST_EVENTS_IN_BATCH = 100;
 export const statsBatchSchema = v.object({
   installId: installIdSchema,
   events: v.pipe(
-    v.array(v.object({ name: v.picklist(STATS_EVENTS), at: timestampSchema })),
-    v.maxLength(MOST_EVENTS_IN_BATCH)
+    v.array(
+      v.object({
+        name: v.picklist(
+          STATS_EVENTS,
+          `must be one of ${STATS_EVENTS.join(', ')}`
+        ),
+        at: timestampSchema,
+      })
+    ),
+    v.maxLength(
+      MOST_EVENTS_IN_BATCH,
+      `must hold at most ${MOST_EVENTS_IN_BATCH} events`
+    )
   ),
 });
 export type StatsBatch = v.InferOutput<typeof statsBatchSchema>;

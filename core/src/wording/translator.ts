@@ -2,17 +2,21 @@ import { createInstance } from 'i18next';
 
 import type { Language } from '../model/fields.ts';
 import enAdvice from './i18n/en/advice.json';
+import enAlerts from './i18n/en/alerts.json';
 import enEvidence from './i18n/en/evidence.json';
 import koAdvice from './i18n/ko/advice.json';
+import koAlerts from './i18n/ko/alerts.json';
 import koEvidence from './i18n/ko/evidence.json';
 
 export const CORE_STRINGS = {
   en: {
     advice: enAdvice,
+    alerts: enAlerts,
     evidence: enEvidence,
   },
   ko: {
     advice: koAdvice,
+    alerts: koAlerts,
     evidence: koEvidence,
   },
 };
