@@ -1,7 +1,9 @@
 import type { Instant } from '@weather-prep/core';
 
+import { createForecastService } from './forecast/service.ts';
 import { createLogger, type Logger } from './log.ts';
 import { createApi } from './routes/api.ts';
+import { forecastRoutes } from './routes/forecast.ts';
 import type { Settings } from './settings.ts';
 import { type Database, openDatabase } from './storage/database.ts';
 
@@ -19,13 +21,17 @@ export interface RunningServer {
 
 export const startServer = async ({
   settings,
+  now,
   logger: log = createLogger(settings),
 }: ServerOptions): Promise<RunningServer> => {
   const db = await openDatabase(settings, log);
   const api = await createApi(settings, log);
+  const forecast = createForecastService({ db, now, log, settings });
+  forecastRoutes(api, { forecast, now });
 
   const close = async (): Promise<void> => {
     await api.close();
+    await forecast.close();
     await db.destroy();
   };
 

@@ -1,9 +1,11 @@
 import { type Kysely, type Migration, Migrator } from 'kysely';
 
+import * as providerCache from './migrations/001-provider-cache.ts';
 import * as installs from './migrations/002-installs.ts';
 
 /** Run in the order of their names. A released one never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
+  '001-provider-cache': providerCache,
   '002-installs': installs,
 };
 

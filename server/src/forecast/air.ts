@@ -1,0 +1,107 @@
+import { getDistance } from 'geolib';
+
+import {
+  type AirGrade,
+  type AirStation,
+  HOUR,
+  type Instant,
+  type Region,
+  roundTenths,
+  startOfKoreaDay,
+} from '@weather-prep/core';
+
+import type { DustForecast } from '../sources/airForecast.ts';
+import {
+  AIR_READING_VALID_FOR,
+  type AirReading,
+  type Pollutant,
+} from '../sources/airReadings.ts';
+import type { Station } from '../sources/airStations.ts';
+
+export interface LocalReading {
+  value: number;
+  at: Instant;
+  station: AirStation;
+}
+
+interface NearStation {
+  station: Station;
+  distanceKm: number;
+}
+
+const NEIGHBOUR_WITHIN_KM = 20;
+
+const nearStations = new WeakMap<
+  readonly Station[],
+  Map<string, NearStation[]>
+>();
+
+/** The nearest station however far, for the islands, and then its neighbours. */
+const stationsNear = (
+  region: Region,
+  stations: readonly Station[]
+): NearStation[] => {
+  const byRegion =
+    nearStations.get(stations) ?? new Map<string, NearStation[]>();
+  nearStations.set(stations, byRegion);
+  const near =
+    byRegion.get(region.code) ??
+    stations
+      .map((station) => ({ station, km: getDistance(region, station) / 1000 }))
+      .sort((a, b) => a.km - b.km)
+      .filter(({ km }, rank) => rank === 0 || km <= NEIGHBOUR_WITHIN_KM)
+      .map(({ station, km }) => ({ station, distanceKm: roundTenths(km) }));
+  byRegion.set(region.code, near);
+  return near;
+};
+
+/** Names are unique only by convention, so a code decides wherever both sides have one. */
+const readingOf = (
+  station: Station,
+  readings: readonly AirReading[]
+): AirReading | undefined => {
+  const matches = readings.filter(({ stationName, stationCode }) =>
+    station.code && stationCode
+      ? stationCode === station.code
+      : stationName === station.name
+  );
+  const [first] = matches;
+  const agree = matches.every(
+    (other) => other.pm10 === first?.pm10 && other.pm25 === first.pm25
+  );
+  return agree ? first : undefined;
+};
+
+/** Each pollutant from the nearest station that has a valid reading of it. */
+export const localReading = (
+  pollutant: Pollutant,
+  region: Region,
+  air: { stations: readonly Station[]; readings: readonly AirReading[] },
+  now: Instant
+): LocalReading | null => {
+  for (const { station, distanceKm } of stationsNear(region, air.stations)) {
+    const reading = readingOf(station, air.readings);
+    const value = reading?.[pollutant];
+    if (!reading || value == null) continue;
+    const { at } = reading;
+    if (now <= at + AIR_READING_VALID_FOR && at <= now + HOUR) {
+      return { value, at, station: { name: station.name, distanceKm } };
+    }
+  }
+  return null;
+};
+
+/** The worse pollutant. With only one forecast, "good" would claim too much. */
+export const dustGradeOn = (
+  at: Instant,
+  zone: string,
+  forecast: DustForecast
+): AirGrade | null => {
+  const midnight = startOfKoreaDay(at);
+  const [pm10, pm25] = [forecast.pm10, forecast.pm25].map(
+    (days) => days.find((day) => day.at === midnight)?.grades[zone]
+  );
+  if (pm10 && pm25) return pm10 > pm25 ? pm10 : pm25;
+  const only = pm10 ?? pm25 ?? null;
+  return only === 1 ? null : only;
+};

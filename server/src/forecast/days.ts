@@ -1,0 +1,136 @@
+import {
+  type DailyPoint,
+  highest,
+  HOUR,
+  type Instant,
+  lowest,
+  RULES,
+  type Sky,
+  startOfHour,
+  summariseHalfDay,
+} from '@weather-prep/core';
+
+import type { MidLandDay, MidTemperatureDay } from '../sources/midRange.ts';
+import type { Extreme } from '../sources/shortRangeReply.ts';
+import { type Outlook, slotTimes } from './outlook.ts';
+import { wireDate } from './wireTime.ts';
+
+export interface DaySources {
+  outlook: Outlook | null;
+  land: readonly MidLandDay[];
+  temperatures: readonly MidTemperatureDay[];
+  /** Widens the day that holds `now`. */
+  observedC: number | null;
+}
+
+type Range = Pick<DailyPoint, 'minC' | 'maxC'>;
+type DayFigures = Omit<DailyPoint, 'date'>;
+
+const NO_RANGE: Range = { minC: null, maxC: null };
+
+const DECISIVE_CHANCE =
+  RULES.umbrella.find(({ measure }) => measure === 'popPct')?.needed ?? 0;
+
+const soundRange = (minC: number | null, maxC: number | null): Range =>
+  minC !== null && maxC !== null && minC > maxC ? NO_RANGE : { minC, maxC };
+
+/** A hole among the hours ahead could hide the rain, unless the rest already decide. */
+const halfDay = (
+  outlook: Outlook,
+  from: Instant,
+  now: Instant
+): { pop: number | null; sky: Sky | null } => {
+  const times = slotTimes(outlook, from, 12);
+  const half = summariseHalfDay(
+    times.flatMap((at) => outlook.slots.get(at) ?? [])
+  );
+  const hasHole = times.some(
+    (at) => at >= startOfHour(now) && outlook.slots.get(at)?.popPct == null
+  );
+  return hasHole && (half.pop ?? 0) < DECISIVE_CHANCE
+    ? { ...half, pop: null }
+    : half;
+};
+
+/**
+ * The official pair is not the extremes of the hours, so it is widened by them.
+ * The hours stand in for it only when none is absent: a part understates the day.
+ */
+const shortRangeTemperatures = (
+  outlook: Outlook,
+  midnight: Instant,
+  observedC: number | null
+): Range => {
+  const officialOf = (extremes: Extreme[]): number | null =>
+    extremes.find(({ at }) => at === midnight)?.tempC ?? null;
+  const official = soundRange(
+    officialOf(outlook.minima),
+    officialOf(outlook.maxima)
+  );
+  const hours = slotTimes(outlook, midnight, 24).map(
+    (at) => outlook.slots.get(at)?.tempC ?? null
+  );
+  const isWhole = !hours.includes(null);
+  const widened = (tempC: number | null, pick: typeof lowest): number | null =>
+    tempC !== null || isWhole
+      ? pick([official.minC, official.maxC, observedC, ...hours])
+      : null;
+  return {
+    minC: widened(official.minC, lowest),
+    maxC: widened(official.maxC, highest),
+  };
+};
+
+const fromShortRange = (
+  { outlook, observedC }: DaySources,
+  midnight: Instant,
+  now: Instant
+): DayFigures | null => {
+  // An issue's last date has only its 00:00 slot, and is not a day.
+  if (!outlook || midnight >= outlook.until) return null;
+  const morning = halfDay(outlook, midnight, now);
+  const afternoon = halfDay(outlook, midnight + 12 * HOUR, now);
+  return {
+    ...shortRangeTemperatures(
+      outlook,
+      midnight,
+      midnight <= now ? observedC : null
+    ),
+    popAm: morning.pop,
+    popPm: afternoon.pop,
+    skyAm: morning.sky,
+    skyPm: afternoon.sky,
+  };
+};
+
+const fromMidRange = (
+  { land, temperatures }: DaySources,
+  midnight: Instant
+): DayFigures => {
+  const weather = land.find(({ at }) => at === midnight);
+  const range = temperatures.find(({ at }) => at === midnight);
+  return {
+    ...soundRange(range?.minC ?? null, range?.maxC ?? null),
+    popAm: weather?.popAm ?? null,
+    popPm: weather?.popPm ?? null,
+    skyAm: weather?.skyAm ?? null,
+    skyPm: weather?.skyPm ?? null,
+  };
+};
+
+const hasFigures = (day: DayFigures): boolean =>
+  Object.values(day).some((value) => value !== null);
+
+/** The short range wins. A day that neither product covers is still a row. */
+export const dayOf = (
+  sources: DaySources,
+  midnight: Instant,
+  now: Instant
+): DailyPoint => {
+  const date = wireDate(midnight);
+  const short = fromShortRange(sources, midnight, now);
+  if (short && hasFigures(short))
+    return { date, ...short, product: 'shortRange' };
+  const mid = fromMidRange(sources, midnight);
+  return { date, ...mid, ...(hasFigures(mid) && { product: 'midRange' }) };
+};

@@ -1,0 +1,60 @@
+import {
+  formatKorea,
+  type Instant,
+  WARNING_TYPES,
+  type WarningType,
+} from '@weather-prep/core';
+
+import type { WarningLog } from '../sources/warnings.ts';
+import type { RegionWarning } from './contract.ts';
+import {
+  byAnnouncement,
+  episodesOf,
+  highestSpells,
+  type Spell,
+  spellsOf,
+} from './warningEpisodes.ts';
+import { wireTime } from './wireTime.ts';
+
+const SEVERE = 2;
+
+const warningsOf = (
+  type: WarningType,
+  episode: Spell[],
+  now: Instant
+): RegionWarning[] => {
+  const [opening] = episode.toSorted(byAnnouncement);
+  if (!opening || episode.every((spell) => spell.until <= now)) return [];
+  const start = formatKorea(opening.announcedAt, 'YYYYMMDDHHmm');
+  const idAt = (grade: number): string =>
+    `${opening.area}:${type}:${grade}:${start}`;
+
+  let peak = 0;
+  return highestSpells(episode).flatMap((spell) => {
+    peak = Math.max(peak, spell.grade);
+    if (spell.until <= now) return [];
+    return {
+      id: idAt(spell.grade),
+      alertId: idAt(peak),
+      type,
+      level: spell.grade === 0 ? 'advisory' : 'warning',
+      ...(spell.grade === SEVERE && { severe: true }),
+      areaCode: spell.area,
+      issuedAt: wireTime(spell.announcedAt),
+      ...(spell.from > now && { startsAt: wireTime(spell.from) }),
+      endsAt: spell.until === Infinity ? null : wireTime(spell.until),
+    };
+  });
+};
+
+/** What is in force or announced in any of the areas. An id names the episode by its first announcement. */
+export const regionWarnings = (
+  areas: readonly string[],
+  log: WarningLog,
+  now: Instant
+): RegionWarning[] =>
+  WARNING_TYPES.flatMap((type) =>
+    episodesOf(
+      areas.flatMap((area) => spellsOf(area, type, log[area] ?? []))
+    ).flatMap((episode) => warningsOf(type, episode, now))
+  );

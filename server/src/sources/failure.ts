@@ -1,0 +1,28 @@
+export type FailureKind =
+  /** The issue is not published yet, or the provider has nothing for the place. */
+  | 'noData'
+  /** A fault that may be gone a moment later: a 5xx, a timeout, a burst limit. */
+  | 'transient'
+  /** The provider will not answer this request, such as one beyond its reach. */
+  | 'rejected'
+  /** A reply that holds nothing we can read. */
+  | 'malformed'
+  /** The key is unknown, expired or not approved for the service. */
+  | 'refused'
+  | 'quotaSpent'
+  /** We chose not to call: the feed is paused or our own budget is spent. */
+  | 'heldBack';
+
+/**
+ * The key travels in the URL, and a gateway may echo it. So a message holds
+ * only our own words and numeric codes, and there is never a `cause`.
+ */
+export class ProviderError extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    message: string
+  ) {
+    super(message);
+    this.name = 'ProviderError';
+  }
+}
