@@ -22,10 +22,25 @@ const UNITS: Readonly<Record<string, string>> = {
   로: 'ro',
 };
 
+// Final ㄱ, ㄴ, ㄹ, ㅁ and ㅂ in decomposed Hangul, each with its form as an initial.
+const AS_INITIAL: Readonly<Record<string, string>> = {
+  '\u11a8': '\u1100',
+  '\u11ab': '\u1102',
+  '\u11af': '\u1105',
+  '\u11b7': '\u1106',
+  '\u11b8': '\u1107',
+};
+
+/** koroman adds an n that place names lack (Millyang), unless given 밀양 as 미량. */
+const linkFinals = (letters: string): string =>
+  letters.replace(
+    /(.)\u110b/g,
+    (pair, final: string) => AS_INITIAL[final] ?? pair
+  );
+
 /** Names keep the h that speech merges into a ㄱ or ㅂ before it: Mukho, not Muko. */
 function romaniseStem(stem: string): string {
-  const latin = stem
-    .normalize('NFD')
+  const latin = linkFinals(stem.normalize('NFD'))
     .split(/(?<=[\u11a8\u11b8])(?=\u1112)/)
     .map((part) => romanize(part.normalize('NFC')))
     .join('')
@@ -57,7 +72,8 @@ function romaniseNeighbourhood(name: string): string {
 
 export function neighbourhoodNames(name: string): Names {
   const ko = name.replace(/[.,ㆍ]/g, '·');
-  return { ko, en: romaniseNeighbourhood(ko) };
+  // One letter outside ASCII would double the English column in Hermes bytecode.
+  return { ko, en: romaniseNeighbourhood(ko).replaceAll('·', '/') };
 }
 
 function districtNames(code: string, official: string): Names {

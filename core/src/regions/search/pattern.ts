@@ -7,7 +7,7 @@ export const SYNONYM_SEPARATOR = '|';
 const START = '(?:^|\\|)';
 const END = '(?:$|\\|)';
 /** What people leave out: 역삼동 finds 역삼1동, and "junggu" finds Jung-gu. */
-const GAP = '(?:[ ·-]|\\d(?:가|-ga)?)*';
+const GAP = '(?:[ ·/-]|\\d(?:가|-ga)?)*';
 const UNIT = '(?:[시군구도]|-(?:si|gun|gu|do))?';
 
 /** Shorter text is found inside too many names to be of use. */
