@@ -4,20 +4,24 @@ import type { Language } from '../model/fields.ts';
 import enAdvice from './i18n/en/advice.json';
 import enAlerts from './i18n/en/alerts.json';
 import enEvidence from './i18n/en/evidence.json';
+import enWidgets from './i18n/en/widgets.json';
 import koAdvice from './i18n/ko/advice.json';
 import koAlerts from './i18n/ko/alerts.json';
 import koEvidence from './i18n/ko/evidence.json';
+import koWidgets from './i18n/ko/widgets.json';
 
 export const CORE_STRINGS = {
   en: {
     advice: enAdvice,
     alerts: enAlerts,
     evidence: enEvidence,
+    widgets: enWidgets,
   },
   ko: {
     advice: koAdvice,
     alerts: koAlerts,
     evidence: koEvidence,
+    widgets: koWidgets,
   },
 };
 

@@ -1,0 +1,81 @@
+import { hasExpiredSource } from '../bundle/stamps.ts';
+import type { ForecastBundle } from '../model/bundle.ts';
+import type { Language } from '../model/fields.ts';
+import type { Place } from '../model/region.ts';
+import {
+  DAY,
+  isSameKoreaDay,
+  koreaClock,
+  koreaIso,
+  startOfKoreaDay,
+} from '../time.ts';
+import type { Instant } from '../time.ts';
+import { formatDate } from '../wording/dates.ts';
+import { translator } from '../wording/translator.ts';
+import type { WidgetFrame } from './model.ts';
+import { widgetSpeech } from './speech.ts';
+import { widgetWeather } from './weather.ts';
+
+/** What the widgets know. */
+export interface WidgetData {
+  place: Pick<Place, 'code' | 'name'> | null;
+  bundle: ForecastBundle | null;
+}
+
+/** A bundle serves widgets for the day that it was fetched and the next. */
+export const widgetHorizon = (bundle: ForecastBundle): Instant =>
+  startOfKoreaDay(Date.parse(bundle.fetchedAt)) + 2 * DAY;
+
+const stampLine = (
+  lang: Language,
+  bundle: ForecastBundle,
+  expired: boolean,
+  at: Instant
+): string => {
+  const t = translator(lang);
+  const fetchedAt = Date.parse(bundle.fetchedAt);
+  const clock = koreaClock(fetchedAt);
+  const time = isSameKoreaDay(fetchedAt, at)
+    ? clock
+    : `${formatDate(lang, fetchedAt)} ${clock}`;
+  const stamp = t(expired ? 'widgets:expired' : 'widgets:asOf', { time });
+  return bundle.sample ? t('widgets:sample', { stamp }) : stamp;
+};
+
+const drawnParts = (
+  lang: Language,
+  { place, bundle }: WidgetData,
+  at: Instant
+): Omit<WidgetFrame, 'from' | 'spoken'> => {
+  const t = translator(lang);
+  const empty = { stamp: null, expired: false, weather: null };
+  if (!place)
+    return {
+      ...empty,
+      title: t('widgets:appName'),
+      notice: t('widgets:chooseRegion'),
+    };
+
+  const title = place.name[lang];
+  if (!bundle) return { ...empty, title, notice: t('widgets:openApp') };
+
+  const isTooOld = at >= widgetHorizon(bundle);
+  const expired = isTooOld || hasExpiredSource(bundle, at);
+  return {
+    title,
+    stamp: stampLine(lang, bundle, expired, at),
+    expired,
+    notice: isTooOld ? t('widgets:openApp') : null,
+    weather: isTooOld ? null : widgetWeather(lang, bundle, at),
+  };
+};
+
+/** Everything that a widget of any size shows at one instant, in finished words. */
+export const widgetFrame = (
+  lang: Language,
+  data: WidgetData,
+  at: Instant
+): WidgetFrame => {
+  const drawn = { from: koreaIso(at), ...drawnParts(lang, data, at) };
+  return { ...drawn, spoken: widgetSpeech(lang, drawn) };
+};
