@@ -31,6 +31,12 @@ export const levelOf = (
   return maybe !== undefined && judged >= maybe ? 'maybe' : 'no';
 };
 
+/** Whether a chance of rain alone would call for an umbrella. */
+export const isWetChance = (popPct: number | null): boolean =>
+  RULES.umbrella.some(
+    (rule) => rule.measure === 'popPct' && levelOf(rule, popPct) === 'needed'
+  );
+
 /** The earliest listed wins a tie, so an hour is preferred to a day's figure. */
 const extreme = (samples: Sample[], sign: 1 | -1): Sample | null =>
   samples.reduce<Sample | null>(

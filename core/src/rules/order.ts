@@ -63,3 +63,10 @@ export const checklistOrder = (
       rank(a) - rank(b)
   );
 };
+
+/** Both verdicts stand, but nobody need carry two. */
+export const oneUmbrellaWillDo = (verdicts: readonly ItemVerdict[]): boolean =>
+  verdicts.filter(
+    ({ item, level }) =>
+      level === 'needed' && (item === 'umbrella' || item === 'parasol')
+  ).length === 2;

@@ -14,7 +14,7 @@ import { koreaClock, koreaHour } from '../time.ts';
 import type { Instant } from '../time.ts';
 import { formatDay, formatStamp } from './dates.ts';
 import { formatMeasure } from './figures.ts';
-import { levelWord, sentenceCase } from './names.ts';
+import { levelWord, measureName, sentenceCase } from './names.ts';
 import { exactFigure, factsOf, reasonLine } from './reason.ts';
 import { translator } from './translator.ts';
 
@@ -174,7 +174,7 @@ export const explain = (
     ),
     conditions: conditions.map((condition) => ({
       level: condition.level,
-      name: t(`evidence:measure.${condition.measure}`),
+      name: measureName(lang, condition.measure),
       state: t(`evidence:state.${condition.level}`),
       finding: sentenceCase(findingLine(lang, condition)),
       origin: originLine(lang, condition, bundle),
@@ -210,7 +210,7 @@ export const riseLine = (
     since: koreaClock(before.at),
     was: levelWord(lang, before.level),
     is: levelWord(lang, level),
-    measure: t(`evidence:measure.${measure}`),
+    measure: measureName(lang, measure),
     change: t(isTimed ? 'evidence:changeAt' : 'evidence:change', {
       before: exactFigure(lang, measure, before.inputs[measure]),
       after: exactFigure(lang, measure, value),

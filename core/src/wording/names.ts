@@ -2,7 +2,7 @@ import type { Sky, Warning } from '../model/bundle.ts';
 import type { Language } from '../model/fields.ts';
 import type { Grade } from '../rules/grades.ts';
 import { layerOf } from '../rules/layer.ts';
-import type { Item } from '../rules/thresholds.ts';
+import type { Item, Measure } from '../rules/thresholds.ts';
 import type { ItemVerdict, Level } from '../rules/verdict.ts';
 import { translator } from './translator.ts';
 
@@ -12,6 +12,9 @@ export const itemName = (lang: Language, item: Item): string =>
 /** The item's name, but an outer layer says which kind. */
 export const itemLabel = (lang: Language, verdict: ItemVerdict): string =>
   translator(lang)(`item.${layerOf(verdict) ?? verdict.item}`);
+
+export const measureName = (lang: Language, measure: Measure): string =>
+  translator(lang)(`evidence:measure.${measure}`);
 
 export const levelWord = (lang: Language, level: Level): string =>
   translator(lang)(`level.${level}`);

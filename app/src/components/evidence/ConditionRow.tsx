@@ -1,0 +1,68 @@
+import { SIZES, useTheme } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Icon } from '@components/common/Icon';
+import type { IconName } from '@components/common/Icon';
+import { Spoken } from '@components/common/Spoken';
+import { useLanguage } from '@i18n/index';
+import { speak } from '@weather-prep/core';
+import type { ConditionLevel, ConditionLines } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const MARKS: Record<ConditionLevel, IconName> = {
+  needed: 'check-circle',
+  maybe: 'circle-half-full',
+  no: 'minus-circle-outline',
+  unknown: 'help-circle-outline',
+};
+
+export const ConditionRow = ({
+  lines,
+}: {
+  lines: ConditionLines;
+}): ReactElement => {
+  const lang = useLanguage();
+  const { level, name, state, finding, origin, notes } = lines;
+  const tone = level === 'needed' || level === 'maybe' ? 'accent' : 'textSoft';
+  const details = [origin, ...notes].filter(Boolean);
+  return (
+    <Spoken
+      label={speak(lang, [name, state, finding, ...details].join(', '))}
+      style={[styles.row, { borderColor: useTheme().colors.border }]}>
+      <View style={styles.heading}>
+        <AppText bold style={styles.shrink}>
+          {name}
+        </AppText>
+        <View style={styles.state}>
+          <Icon name={MARKS[level]} size={18} tone={tone} />
+          <AppText variant="caption" bold={level === 'needed'} tone={tone}>
+            {state}
+          </AppText>
+        </View>
+      </View>
+      <AppText>{finding}</AppText>
+      {details.map((detail) => (
+        <AppText key={detail} variant="caption" tone="textSoft">
+          {detail}
+        </AppText>
+      ))}
+    </Spoken>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: SIZES.margin,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+  },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  state: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,87 @@
+import { SIZES } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Notice } from '@components/common/Notice';
+import { PanelBar } from '@components/common/PanelBar';
+import { Spoken } from '@components/common/Spoken';
+import { useLanguage } from '@i18n/index';
+import { selectRisenFrom } from '@store/checklist';
+import { useAppSelector } from '@store/hooks';
+import { explain, riseLine, speak } from '@weather-prep/core';
+import type { ForecastBundle, Instant, ItemVerdict } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ConditionRow } from './ConditionRow';
+import { EvidenceChart } from './EvidenceChart';
+
+interface Props {
+  verdict: ItemVerdict;
+  bundle: ForecastBundle;
+  now: Instant;
+}
+
+export const EvidenceBody = ({ verdict, bundle, now }: Props): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const lang = useLanguage();
+  const before = useAppSelector((state) => selectRisenFrom(state, verdict));
+  const { answer, reason, window, rule, conditions, sources } = explain(
+    lang,
+    verdict,
+    bundle,
+    now
+  );
+  const rise = before && riseLine(lang, verdict, before);
+
+  return (
+    <>
+      <Spoken label={speak(lang, `${answer} ${reason}`)} style={styles.answer}>
+        <AppText variant="title">{answer}</AppText>
+        <AppText tone="textSoft">{reason}</AppText>
+      </Spoken>
+      {rise ? (
+        <Spoken label={speak(lang, rise)} style={styles.rise}>
+          <Notice icon="trending-up" text={rise} />
+        </Spoken>
+      ) : null}
+
+      <PanelBar title={t('rule')}>
+        <AppText variant="caption" tone="textSoft" style={styles.shrink}>
+          {rule}
+        </AppText>
+      </PanelBar>
+      {conditions.map((lines) => (
+        <ConditionRow key={lines.name} lines={lines} />
+      ))}
+      <EvidenceChart verdict={verdict} window={window} />
+
+      {sources.length > 0 && <PanelBar title={t('sources')} />}
+      <View style={styles.sources}>
+        {sources.map(({ name, times, expired }) => (
+          <Spoken
+            key={name}
+            label={speak(
+              lang,
+              [name, times, expired && t('noLongerValid')]
+                .filter(Boolean)
+                .join(', ')
+            )}>
+            <AppText variant="caption" bold>
+              {name}
+            </AppText>
+            <AppText variant="caption" tone={expired ? 'danger' : 'textSoft'}>
+              {expired ? `${times} · ${t('noLongerValid')}` : times}
+            </AppText>
+          </Spoken>
+        ))}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  answer: { paddingHorizontal: SIZES.margin, paddingBottom: 12 },
+  rise: { marginBottom: 12 },
+  shrink: { flexShrink: 1 },
+  sources: { gap: 8, paddingHorizontal: SIZES.margin, paddingVertical: 10 },
+});

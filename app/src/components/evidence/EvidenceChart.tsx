@@ -1,0 +1,93 @@
+import { SIZES } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Spoken } from '@components/common/Spoken';
+import { useLanguage } from '@i18n/index';
+import {
+  exactFigure,
+  measureName,
+  speak,
+  thresholdFigure,
+} from '@weather-prep/core';
+import type { ItemVerdict } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Gauge } from './Gauge';
+import { HourBars } from './HourBars';
+import { plotOf } from './plot';
+
+export const EvidenceChart = ({
+  verdict,
+  window,
+}: {
+  verdict: ItemVerdict;
+  window: string;
+}): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const lang = useLanguage();
+  const plot = plotOf(verdict);
+  const judged = t('judged', { window });
+  if (!plot) {
+    return (
+      <Spoken label={speak(lang, judged)} style={styles.chart}>
+        <AppText variant="caption" tone="textSoft">
+          {judged}
+        </AppText>
+      </Spoken>
+    );
+  }
+
+  const { condition, marks } = plot;
+  const name = measureName(lang, condition.measure);
+  const figure = exactFigure(lang, condition.measure, condition.value);
+  const lineKey = condition.falling ? 'lineUpTo' : 'lineFrom';
+  const line = t(
+    condition.trough && marks.length > 0 ? 'lineAboveLow' : lineKey,
+    { value: thresholdFigure(lang, condition, condition.needed) }
+  );
+  const footer = marks.some(({ value }) => value === null)
+    ? `${judged} · ${t('greyIsMissing')}`
+    : judged;
+  return (
+    <Spoken
+      testID="evidence-chart"
+      label={speak(lang, t('chartLabel', { name, figure, line, footer }))}
+      style={styles.chart}>
+      <View style={styles.legend}>
+        <AppText variant="caption" bold style={styles.shrink}>
+          {marks.length > 0 ? name : `${name} · ${figure}`}
+        </AppText>
+        <AppText variant="caption" tone="warm" style={styles.shrink}>
+          - - {line}
+        </AppText>
+      </View>
+      {marks.length > 0 ? (
+        <HourBars
+          plot={plot}
+          peakLabel={exactFigure(
+            lang,
+            condition.measure,
+            condition.peak?.value
+          )}
+        />
+      ) : (
+        <Gauge plot={plot} />
+      )}
+      <AppText variant="caption" tone="textSoft">
+        {footer}
+      </AppText>
+    </Spoken>
+  );
+};
+
+const styles = StyleSheet.create({
+  chart: { paddingHorizontal: SIZES.margin, paddingVertical: 12 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,116 @@
+import { SIZES } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Icon } from '@components/common/Icon';
+import { Tag } from '@components/common/Tag';
+import { Touchable } from '@components/common/Touchable';
+import { useIsLargeText } from '@components/common/useIsLargeText';
+import { useLanguage } from '@i18n/index';
+import { selectRisenFrom } from '@store/checklist';
+import { useAppSelector } from '@store/hooks';
+import { itemName, levelWord, reasonLine, speak } from '@weather-prep/core';
+import type { ItemVerdict } from '@weather-prep/core';
+import { memo, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { VerdictBadge } from './VerdictBadge';
+
+export type OpenEvidence = (verdict: ItemVerdict, opener: View | null) => void;
+
+interface Props {
+  verdict: ItemVerdict;
+  testID: string;
+  onOpen: OpenEvidence;
+}
+
+/** One answer, its reason and its time. A tap opens its Evidence. */
+export const VerdictRow = memo(
+  ({ verdict, testID, onOpen }: Props): ReactElement => {
+    const { t } = useTranslation('forecast');
+    const lang = useLanguage();
+    const row = useRef<View>(null);
+    const hasRisen = useAppSelector(
+      (state) => selectRisenFrom(state, verdict) !== undefined
+    );
+    const isLargeText = useIsLargeText();
+    const { level, expired } = verdict;
+    const isNeeded = level === 'needed';
+    const isQuiet = level === 'no' || level === 'notForecast';
+    const name = itemName(lang, verdict.item);
+    const word = levelWord(lang, level);
+    const reason = reasonLine(lang, verdict);
+    const spoken = [
+      name,
+      word,
+      reason,
+      hasRisen && t('risen'),
+      expired && t('expired'),
+    ];
+
+    return (
+      <Touchable
+        ref={row}
+        testID={testID}
+        aria-label={speak(lang, spoken.filter(Boolean).join(', '))}
+        accessibilityHint={t('opensEvidence')}
+        onPress={() => onOpen(verdict, row.current)}
+        style={[styles.row, isQuiet && styles.compact]}>
+        {!isLargeText && <VerdictBadge verdict={verdict} />}
+        <View style={styles.words}>
+          <View style={styles.heading}>
+            {isLargeText && <VerdictBadge verdict={verdict} />}
+            <AppText
+              variant={isNeeded ? 'title' : 'body'}
+              bold={!isQuiet}
+              tone={isQuiet ? 'textSoft' : 'text'}
+              style={styles.shrink}>
+              {name}
+            </AppText>
+            <View style={styles.word}>
+              <AppText
+                variant="caption"
+                bold={isNeeded}
+                tone={isNeeded ? 'accent' : 'textSoft'}
+                style={styles.shrink}>
+                {word}
+              </AppText>
+              <Icon
+                name="chevron-right"
+                size={16}
+                tone={isNeeded ? 'accent' : 'outline'}
+              />
+            </View>
+            {hasRisen && <Tag tone="notice" text={t('risen')} />}
+            {expired && <Tag tone="danger" text={t('expired')} />}
+          </View>
+          <AppText variant="caption" tone="textSoft">
+            {reason}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: SIZES.margin,
+    paddingVertical: 10,
+  },
+  compact: { paddingVertical: 5 },
+  words: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  word: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+});

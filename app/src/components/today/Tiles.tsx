@@ -1,0 +1,149 @@
+import { SIZES, useTheme } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { PanelBar } from '@components/common/PanelBar';
+import { Spoken } from '@components/common/Spoken';
+import { useIsLargeText } from '@components/common/useIsLargeText';
+import { useLanguage } from '@i18n/index';
+import {
+  formatMeasure,
+  formatStamp,
+  gradeName,
+  gradeOf,
+  hoursFrom,
+  observationIsOld,
+  speak,
+} from '@weather-prep/core';
+import type {
+  ForecastBundle,
+  Grade,
+  Instant,
+  Scale,
+  Unit,
+} from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+const ALARMING: readonly Grade[] = [
+  'bad',
+  'veryBad',
+  'veryHigh',
+  'extreme',
+  'strong',
+  'veryStrong',
+];
+
+interface Reading {
+  scale: Scale;
+  unit: Unit;
+  value: number | null;
+}
+
+const Tile = ({ scale, unit, value }: Reading): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const lang = useLanguage();
+  const grade = value === null ? null : gradeOf(scale, value);
+  const name = t(`tile.${scale}`);
+  const figure = formatMeasure(lang, unit, value);
+  const word = grade && gradeName(lang, grade);
+  const width = unit === 'dust' ? styles.half : styles.third;
+  return (
+    <Spoken
+      testID={`tile-${scale}`}
+      label={speak(lang, [name, figure, word].filter(Boolean).join(', '))}
+      style={[
+        styles.tile,
+        useIsLargeText() ? styles.whole : width,
+        { backgroundColor: useTheme().colors.screen },
+      ]}>
+      <AppText variant="caption" tone="textSoft">
+        {name}
+      </AppText>
+      <AppText variant="title">{figure}</AppText>
+      {grade && (
+        <AppText
+          variant="caption"
+          bold={ALARMING.includes(grade)}
+          tone={ALARMING.includes(grade) ? 'danger' : 'textSoft'}>
+          {word}
+        </AppText>
+      )}
+    </Spoken>
+  );
+};
+
+export const Tiles = ({
+  bundle,
+  now,
+}: {
+  bundle: ForecastBundle;
+  now: Instant;
+}): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const lang = useLanguage();
+  const { current, hourly } = bundle;
+  const isOld = observationIsOld(bundle, now);
+  const [hour] = hoursFrom(bundle, now, 1);
+  const readings: Reading[] = [
+    { scale: 'humidity', unit: 'percent', value: current.humidity },
+    { scale: 'wind', unit: 'wind', value: current.windMs },
+    {
+      scale: 'uv',
+      unit: 'index',
+      value: hour === hourly[0] ? current.uvIndex : (hour?.uvIndex ?? null),
+    },
+    { scale: 'pm10', unit: 'dust', value: current.pm10 },
+    { scale: 'pm25', unit: 'dust', value: current.pm25 },
+  ];
+  const stations = [
+    ...new Set(
+      [current.pm10Station, current.pm25Station].flatMap(
+        (station) => station?.name ?? []
+      )
+    ),
+  ];
+  const footnotes = [
+    stations.length > 0 && t('dustFrom', { stations: stations.join(', ') }),
+    current.yesterdayIsForecast && !isOld && t('yesterdayIsForecast'),
+    t('credit'),
+  ];
+
+  return (
+    <View style={{ backgroundColor: useTheme().colors.card }}>
+      <PanelBar title={t(isOld ? 'lastReadings' : 'readings')}>
+        {current.observedAt !== null && (
+          <AppText
+            variant="caption"
+            tone={isOld ? 'danger' : 'textSoft'}
+            style={styles.time}>
+            {t('observed', {
+              time: formatStamp(lang, Date.parse(current.observedAt), now),
+            })}
+          </AppText>
+        )}
+      </PanelBar>
+      <View style={styles.grid}>
+        {readings.map((reading) => (
+          <Tile key={reading.scale} {...reading} />
+        ))}
+        <AppText variant="caption" tone="textSoft" style={styles.whole}>
+          {footnotes.filter(Boolean).join(' ')}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  time: { flexShrink: 1 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    padding: SIZES.margin,
+  },
+  tile: { flexGrow: 1, borderRadius: 8, padding: 10 },
+  third: { minWidth: '28%' },
+  half: { flexBasis: '45%' },
+  whole: { width: '100%' },
+});

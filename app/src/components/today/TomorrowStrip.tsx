@@ -1,0 +1,110 @@
+import { SIZES, useTheme } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Icon } from '@components/common/Icon';
+import { PanelBar } from '@components/common/PanelBar';
+import { Touchable } from '@components/common/Touchable';
+import type { OpenEvidence } from '@components/forecast/VerdictRow';
+import { ITEM_ICONS } from '@components/symbols/itemIcons';
+import { useLanguage } from '@i18n/index';
+import {
+  DAY,
+  formatDay,
+  itemLabel,
+  judgeDay,
+  missingTopics,
+  neededInOrder,
+  reasonLine,
+  sentenceCase,
+  speak,
+} from '@weather-prep/core';
+import type { ForecastBundle, Instant, ItemVerdict } from '@weather-prep/core';
+import { useRef } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+const ItemChip = ({
+  verdict,
+  onOpen,
+}: {
+  verdict: ItemVerdict;
+  onOpen: OpenEvidence;
+}): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const lang = useLanguage();
+  const chip = useRef<View>(null);
+  const name = itemLabel(lang, verdict);
+  return (
+    <Touchable
+      ref={chip}
+      testID={`tomorrow-${verdict.item}`}
+      aria-label={speak(
+        lang,
+        `${t('tomorrow')}: ${name}, ${reasonLine(lang, verdict)}`
+      )}
+      onPress={() => onOpen(verdict, chip.current)}
+      style={[styles.chip, { backgroundColor: useTheme().colors.bar }]}>
+      <Icon name={ITEM_ICONS[verdict.item]} size={20} tone="accent" />
+      <AppText bold style={styles.name}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+};
+
+interface Props {
+  bundle: ForecastBundle;
+  now: Instant;
+  onOpen: OpenEvidence;
+}
+
+/** It has no checkboxes, since midnight would wipe them. */
+export const TomorrowStrip = ({ bundle, now, onOpen }: Props): ReactElement => {
+  const { t } = useTranslation('forecast');
+  const lang = useLanguage();
+  const verdicts = judgeDay(bundle, now, 1);
+  const needed = neededInOrder(verdicts, []);
+  const topics = missingTopics(lang, verdicts);
+  const note = topics
+    ? sentenceCase(t('notChecked', { topics }))
+    : needed.length === 0 && t('nothingNeeded');
+  return (
+    <View testID="tomorrow" style={{ backgroundColor: useTheme().colors.card }}>
+      <PanelBar title={t('tomorrow')}>
+        <AppText variant="caption" tone="textSoft">
+          {formatDay(lang, now + DAY)}
+        </AppText>
+      </PanelBar>
+      <View style={styles.items}>
+        {needed.map((verdict) => (
+          <ItemChip key={verdict.item} verdict={verdict} onOpen={onOpen} />
+        ))}
+        {note ? (
+          <AppText tone="textSoft" style={styles.note}>
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  items: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    paddingHorizontal: SIZES.margin,
+    paddingVertical: 12,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 6,
+    borderRadius: 22,
+    paddingHorizontal: 14,
+  },
+  name: { flexShrink: 1 },
+  note: { width: '100%' },
+});

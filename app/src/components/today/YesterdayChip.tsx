@@ -1,0 +1,38 @@
+import { ON_SKY } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Spoken } from '@components/common/Spoken';
+import { useLanguage } from '@i18n/index';
+import { compareWithYesterday, speak, yesterdayLine } from '@weather-prep/core';
+import type { ForecastBundle, Instant } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+export const YesterdayChip = ({
+  bundle,
+  now,
+}: {
+  bundle: ForecastBundle;
+  now: Instant;
+}): ReactElement | null => {
+  const lang = useLanguage();
+  const comparison = compareWithYesterday(bundle, now);
+  if (!comparison) return null;
+  const text = yesterdayLine(lang, comparison);
+  return (
+    <Spoken testID="yesterday" label={speak(lang, text)} style={styles.chip}>
+      <AppText variant="caption" tone="onSky">
+        {text}
+      </AppText>
+    </Spoken>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexShrink: 1,
+    borderRadius: 14,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    backgroundColor: ON_SKY.glass,
+  },
+});

@@ -1,0 +1,39 @@
+import { SIZES, useTheme } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { useIsLargeText } from '@components/common/useIsLargeText';
+import { useTextScale } from '@platform/textScale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DAY_WIDTH } from './DayRow';
+import { HALF_DAY_WIDTH } from './HalfDay';
+
+/** For the eye only: each row speaks its own labels, and shows them too once it stacks. */
+export const ColumnHeadings = (): ReactElement | null => {
+  const { t } = useTranslation('forecast');
+  const look = {
+    backgroundColor: useTheme().colors.bar,
+    paddingLeft: SIZES.margin + DAY_WIDTH * useTextScale().textScale,
+  };
+  if (useIsLargeText()) return null;
+  return (
+    <View aria-hidden style={[styles.bar, look]}>
+      <AppText variant="caption" tone="textSoft" style={styles.half}>
+        {t('am')}
+      </AppText>
+      <AppText variant="caption" tone="textSoft" style={styles.half}>
+        {t('pm')}
+      </AppText>
+      <AppText variant="caption" tone="textSoft" style={styles.range}>
+        {t('rangeHeading')}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', paddingVertical: 4, paddingRight: 24 },
+  half: { width: HALF_DAY_WIDTH, textAlign: 'center' },
+  range: { flex: 1, textAlign: 'center' },
+});

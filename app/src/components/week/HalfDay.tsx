@@ -1,0 +1,44 @@
+import { AppText } from '@components/common/AppText';
+import { useIsLargeText } from '@components/common/useIsLargeText';
+import { SkySymbol } from '@components/symbols/SkySymbol';
+import { useLanguage } from '@i18n/index';
+import { formatMeasure, isWetChance } from '@weather-prep/core';
+import type { Sky } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export const HALF_DAY_WIDTH = 44;
+
+interface Props {
+  /** Shown only when the row stacks and no column heading is above it. */
+  name: string;
+  sky: Sky | null;
+  pop: number | null;
+}
+
+export const HalfDay = ({ name, sky, pop }: Props): ReactElement => {
+  const lang = useLanguage();
+  const isLargeText = useIsLargeText();
+  const isWet = isWetChance(pop);
+  return (
+    <View style={isLargeText ? styles.line : styles.column}>
+      {isLargeText && (
+        <AppText variant="caption" tone="textSoft">
+          {name}
+        </AppText>
+      )}
+      {(sky !== null || pop !== null) && <SkySymbol sky={sky} size={36} />}
+      <AppText
+        variant="caption"
+        bold={isWet}
+        tone={isWet ? 'accent' : 'textSoft'}>
+        {formatMeasure(lang, 'percent', pop)}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { minWidth: HALF_DAY_WIDTH, alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

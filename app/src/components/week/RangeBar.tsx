@@ -1,0 +1,52 @@
+import { useTheme } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { useTextScale } from '@platform/textScale';
+import { formatTemp } from '@weather-prep/core';
+import type { DailyPoint } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** The week's lowest and highest, so that every row's bar shares one scale. */
+export type WeekScale = [low: number, high: number];
+
+export const RangeBar = ({
+  day: { minC, maxC },
+  scale: [low, high],
+}: {
+  day: DailyPoint;
+  scale: WeekScale;
+}): ReactElement => {
+  const { bar, accent } = useTheme().colors;
+  const figure = { width: 36 * Math.min(useTextScale().textScale, 2) };
+  return (
+    <View style={styles.row}>
+      <AppText tone="textSoft" style={[styles.low, figure]}>
+        {formatTemp(minC)}
+      </AppText>
+      <View style={[styles.track, { backgroundColor: bar }]}>
+        {minC !== null && maxC !== null && (
+          <>
+            <View style={{ flexGrow: minC - low }} />
+            <View
+              style={[
+                styles.range,
+                { flexGrow: maxC - minC, backgroundColor: accent },
+              ]}
+            />
+            <View style={{ flexGrow: high - maxC }} />
+          </>
+        )}
+      </View>
+      <AppText bold style={figure}>
+        {formatTemp(maxC)}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  low: { textAlign: 'right' },
+  track: { flex: 1, flexDirection: 'row', height: 6, borderRadius: 3 },
+  range: { flexBasis: 6, borderRadius: 3 },
+});

@@ -1,0 +1,3 @@
+import type { HostInstance } from 'react-native';
+
+export const moveFocusTo = (view: HostInstance | null): void => view?.focus();
