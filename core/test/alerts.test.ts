@@ -122,7 +122,10 @@ test('a warning alert keeps its own name, and tells announced from in force', ()
     warningAlert('ko', '대구', severe, now).title,
     '대구 폭염중대경보'
   );
-  assert.match(warningAlert('en', 'Daegu', severe, now).body, /since 04:00/);
+  assert.match(
+    warningAlert('en', 'Daegu', severe, now).body,
+    /Issued at 04:00/
+  );
 
   const coming = warning('typhoon', { startsAt: koreaIso(at('05:00', 1)) });
   const { title, body } = warningAlert('en', 'Jeju', coming, now);

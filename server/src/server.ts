@@ -1,9 +1,10 @@
 import type { Instant } from '@weather-prep/core';
 
+import { startBackground } from './background.ts';
 import { createForecastService } from './forecast/service.ts';
 import { createLogger, type Logger } from './log.ts';
 import { createApi } from './routes/api.ts';
-import { forecastRoutes } from './routes/forecast.ts';
+import { registerRoutes } from './routes/index.ts';
 import type { Settings } from './settings.ts';
 import { type Database, openDatabase } from './storage/database.ts';
 
@@ -16,6 +17,9 @@ export interface ServerOptions {
 export interface RunningServer {
   url: string;
   db: Database;
+  /** For a caller that has moved the clock: sends what is due without waiting for the next poll. */
+  sendDueAlerts(): Promise<void>;
+  /** Finishes the requests and alerts in hand first. */
   close(): Promise<void>;
 }
 
@@ -24,22 +28,33 @@ export const startServer = async ({
   now,
   logger: log = createLogger(settings),
 }: ServerOptions): Promise<RunningServer> => {
-  const db = await openDatabase(settings, log);
   const api = await createApi(settings, log);
+  const db = await openDatabase(settings, log);
   const forecast = createForecastService({ db, now, log, settings });
-  forecastRoutes(api, { forecast, now });
+  const services = { db, now, log, forecast };
+  registerRoutes(api, services);
 
-  const close = async (): Promise<void> => {
-    await api.close();
+  const release = async (): Promise<void> => {
     await forecast.close();
     await db.destroy();
   };
 
-  try {
-    const url = await api.listen({ host: settings.host, port: settings.port });
-    return { url, db, close };
-  } catch (error) {
-    await close();
-    throw error;
-  }
+  const url = await api
+    .listen({ host: settings.host, port: settings.port })
+    .catch(async (error: unknown) => {
+      await release();
+      throw error;
+    });
+  const background = startBackground(services, settings.pushRelayUrl);
+
+  return {
+    url,
+    db,
+    sendDueAlerts: background.sendDueAlerts,
+    async close() {
+      // Before the providers close, or a summary in hand would report an outage.
+      await Promise.all([api.close(), background.stop()]);
+      await release();
+    },
+  };
 };

@@ -28,13 +28,15 @@ export const warningAlert = (
 ): AlertText => {
   const t = translator(lang);
   const startsAt = Date.parse(warning.startsAt ?? warning.issuedAt);
+  const isAhead = startsAt > now;
+  const time = isAhead ? startsAt : Date.parse(warning.issuedAt);
   return {
     title: t('alerts:warning.title', {
       place: placeName,
       warning: warningName(lang, warning),
     }),
-    body: t(`alerts:warning.${startsAt > now ? 'announced' : 'inForce'}`, {
-      time: formatStamp(lang, startsAt, now),
+    body: t(`alerts:warning.${isAhead ? 'announced' : 'inForce'}`, {
+      time: formatStamp(lang, time, now),
       advice: t(`alerts:warning.advice.${warning.type}`),
     }),
   };

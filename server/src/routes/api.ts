@@ -19,6 +19,9 @@ export const MOST_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
 const ADDRESSES_TRACKED = 100_000;
 
+/** The `response` of a route that answers 204. */
+export const NO_CONTENT = { 204: v.null() };
+
 declare module 'fastify' {
   interface FastifySchema {
     /** The route's line in the OpenAPI file. */

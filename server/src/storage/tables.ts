@@ -5,12 +5,14 @@ import type {
   Instant,
   Language,
   StatsEventName,
+  WarningType,
 } from '@weather-prep/core';
 
 /** SQLite has no boolean. */
 export type Flag = 0 | 1;
 
-export interface InstallTables {
+/** The provider cache adds its own in providerTables.ts. */
+export interface Tables {
   installs: {
     install_id: string;
     region_code: string;
@@ -28,6 +30,7 @@ export interface InstallTables {
   region_visits: {
     region_code: string;
     due_at: Instant;
+    leased_until: Instant;
     /** Rises with each change of the region's subscribers. */
     revision: number;
   };
@@ -37,12 +40,13 @@ export interface InstallTables {
     alert_id: string;
     kind: AlertToggle;
     region_code: string;
-    /** A warning's area, type and start: the same at every level. */
-    episode: string | null;
+    warning_type: WarningType | null;
     title: string;
     body: string;
     created_at: Instant;
     expires_at: Instant;
+    /** Until then its inbox rows stay, and stop the alert from being sent again. */
+    keep_until: Instant;
   };
   inbox: { install_id: string; alert_id: string; message_id: number };
   /** Inbox rows that the push relay has not accepted yet. */
@@ -59,5 +63,3 @@ export interface InstallTables {
     received_at: Instant;
   };
 }
-
-export type Tables = InstallTables;

@@ -25,6 +25,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
     `create table region_visits (
       region_code text primary key,
       due_at bigint not null,
+      leased_until bigint not null,
       revision bigint not null
     )`,
     'create index region_visits_by_due on region_visits (due_at)',
@@ -34,15 +35,16 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
       alert_id text not null,
       kind text not null,
       region_code text not null,
-      episode text,
+      warning_type text,
       title text not null,
       body text not null,
       created_at bigint not null,
-      expires_at bigint not null
+      expires_at bigint not null,
+      keep_until bigint not null
     )`,
-    'create index messages_by_expiry on messages (expires_at)',
-    'create index messages_by_episode on messages (episode) where episode is not null',
-    'create index warnings_by_region on messages (region_code) where episode is not null',
+    'create index messages_by_age on messages (keep_until)',
+    'create index warnings_by_id on messages (alert_id, keep_until) where warning_type is not null',
+    'create index warnings_by_region on messages (region_code) where warning_type is not null',
 
     `create table inbox (
       install_id ${uuid} not null references installs on delete cascade,

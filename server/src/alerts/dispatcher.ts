@@ -1,0 +1,64 @@
+import { MINUTE } from '@weather-prep/core';
+import { resolveRegion } from '@weather-prep/core/regions';
+
+import { interestsIn } from '../storage/installs.ts';
+import { claimVisits, finishVisit, type Visit } from '../storage/visits.ts';
+import type { AlertContext } from './context.ts';
+import { sendRainAlerts } from './rain.ts';
+import { nextSummaryAt, sendSummaries } from './summary.ts';
+import { sendWarnings } from './warnings.ts';
+import { createWorker, type Worker } from './worker.ts';
+
+export const WEATHER_CHECK_EVERY = 3 * MINUTE;
+const REGIONS_AT_ONCE = 16;
+
+/** Sends whatever a region's installs should have by now. It keeps no memory of earlier visits. */
+const visitRegion = async (
+  context: AlertContext,
+  visit: Visit
+): Promise<void> => {
+  const { db, log } = context;
+  const { regionCode } = visit;
+  const region = resolveRegion(regionCode);
+  const now = context.now();
+  if (!region) {
+    // Another process may hold a newer region table, so the region stays on the list.
+    log.warn(
+      { regionCode },
+      'Subscribers are in a region that the table lacks'
+    );
+    return finishVisit(db, visit, now + WEATHER_CHECK_EVERY);
+  }
+
+  // The region answers under the code that its installs are stored with.
+  const subscribed = { ...region, code: regionCode };
+  const { summaryMinutes, toggles } = await interestsIn(db, regionCode);
+  const outcomes = await Promise.allSettled([
+    sendSummaries(context, subscribed, summaryMinutes, now),
+    toggles.includes('rainNow') ? sendRainAlerts(context, subscribed) : 0,
+    toggles.some((toggle) => toggle !== 'rainNow')
+      ? sendWarnings(context, subscribed, toggles)
+      : 0,
+  ]);
+  let delivered = 0;
+  for (const outcome of outcomes) {
+    if (outcome.status === 'rejected') throw outcome.reason;
+    delivered += outcome.value;
+  }
+  if (delivered > 0) log.debug({ regionCode, delivered }, 'Sent alerts');
+
+  const nextAt = Math.min(
+    nextSummaryAt(summaryMinutes, now),
+    toggles.length > 0 ? now + WEATHER_CHECK_EVERY : Infinity
+  );
+  await finishVisit(db, visit, nextAt === Infinity ? null : nextAt);
+};
+
+export const createDispatcher = (context: AlertContext): Worker =>
+  createWorker({
+    concurrency: REGIONS_AT_ONCE,
+    claim: (most) => claimVisits(context.db, context.now(), most),
+    perform: (visit) => visitRegion(context, visit),
+    onFailure: (err) =>
+      context.log.error({ err }, 'Sending alerts failed, and will be retried'),
+  });

@@ -1,0 +1,78 @@
+import {
+  DAY,
+  highest,
+  type Instant,
+  type Region,
+  startOfKoreaDay,
+  type Warning,
+  warningAlert,
+  type WarningType,
+} from '@weather-prep/core';
+import { placeOf } from '@weather-prep/core/regions';
+
+import { chose, fanOut } from '../storage/fanOut.ts';
+import {
+  keepWarningAlert,
+  liveWarningAlerts,
+  moveWarningExpiry,
+} from '../storage/inbox.ts';
+import type { WeatherToggle } from '../storage/installs.ts';
+import type { AlertContext } from './context.ts';
+
+const REMEMBERED_FOR = 7 * DAY;
+
+const toggleFor = (type: WarningType): WeatherToggle =>
+  type === 'typhoon' ? 'heavyRain' : type;
+
+/** Most warnings have no end until they are lifted. Those run to the end of tomorrow, renewed daily. */
+const endOf = ({ endsAt }: Warning, now: Instant): Instant =>
+  endsAt === null ? startOfKoreaDay(now) + 2 * DAY : Date.parse(endsAt);
+
+/** One alert for each episode and for each rise in its level. Alerts already sent follow its end. */
+export const sendWarnings = async (
+  context: AlertContext,
+  region: Region,
+  toggles: WeatherToggle[]
+): Promise<number> => {
+  const known = await context.forecast.warningsFor(region);
+  if (known === null) return 0;
+
+  const { db } = context;
+  const now = context.now();
+  const standing = known.filter((warning) => endOf(warning, now) > now);
+  const expiryOf = (type: WarningType): Instant =>
+    highest(
+      standing
+        .filter((warning) => warning.type === type)
+        .map((warning) => endOf(warning, now))
+    ) ?? now;
+
+  for (const sent of await liveWarningAlerts(db, region.code, now)) {
+    const expiresAt = expiryOf(sent.type);
+    if (expiresAt !== sent.expiresAt) {
+      await moveWarningExpiry(db, region.code, sent, expiresAt);
+    }
+  }
+
+  const { name } = placeOf(region);
+  const keepUntil = startOfKoreaDay(now) + REMEMBERED_FOR;
+  let delivered = 0;
+  for (const warning of standing) {
+    const kind = toggleFor(warning.type);
+    if (!toggles.includes(kind)) continue;
+    const alertId = `warning:${warning.alertId}`;
+    await keepWarningAlert(db, alertId, keepUntil);
+    delivered += await fanOut(context, {
+      alertId,
+      kind,
+      warningType: warning.type,
+      regionCode: region.code,
+      audience: chose(kind),
+      expiresAt: expiryOf(warning.type),
+      keepUntil,
+      compose: async () => (language) =>
+        warningAlert(language, name[language], warning, now),
+    });
+  }
+  return delivered;
+};

@@ -1,0 +1,14 @@
+import type { Services } from '../services.ts';
+import type { Api } from './api.ts';
+import { forecastRoutes } from './forecast.ts';
+import { healthRoute } from './health.ts';
+import { installRoutes } from './installs.ts';
+import { statsRoutes } from './stats.ts';
+
+/** Both the server and the OpenAPI file are made from this list. */
+export const registerRoutes = (api: Api, services: Services): void => {
+  forecastRoutes(api, services);
+  installRoutes(api, services);
+  statsRoutes(api, services);
+  healthRoute(api, services);
+};

@@ -1,0 +1,13 @@
+import type { Instant } from '@weather-prep/core';
+
+import type { ForecastService } from './forecast/contract.ts';
+import type { Logger } from './log.ts';
+import type { Database } from './storage/database.ts';
+
+/** What routes and background work are given. */
+export interface Services {
+  db: Database;
+  now: () => Instant;
+  log: Logger;
+  forecast: ForecastService;
+}
