@@ -1,0 +1,55 @@
+import { phoneLanguage } from '@platform/locale';
+import type { Language } from '@weather-prep/core';
+import { createInstance } from 'i18next';
+import { useEffect } from 'react';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import enHourly from './en/hourly.json';
+import enPlaces from './en/places.json';
+import enShell from './en/shell.json';
+import koHourly from './ko/hourly.json';
+import koPlaces from './ko/places.json';
+import koShell from './ko/shell.json';
+
+export const resources = {
+  en: {
+    hourly: enHourly,
+    places: enPlaces,
+    shell: enShell,
+  },
+  ko: {
+    hourly: koHourly,
+    places: koPlaces,
+    shell: koShell,
+  },
+};
+
+const i18n = createInstance();
+i18n.use(initReactI18next).init({
+  resources,
+  lng: phoneLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'shell',
+  initAsync: false,
+  // Text components draw text, never markup.
+  interpolation: { escapeValue: false },
+});
+
+export default i18n;
+
+export const useLanguage = (): Language =>
+  useTranslation().i18n.language as Language;
+
+const followPhoneLanguage = (): void => {
+  const language = phoneLanguage();
+  if (language !== i18n.language) i18n.changeLanguage(language);
+};
+
+/** Android keeps the app running while its language is changed. */
+export const useFollowPhoneLanguage = (): void =>
+  useEffect(() => {
+    followPhoneLanguage();
+    const changes = AppState.addEventListener('change', followPhoneLanguage);
+    return () => changes.remove();
+  }, []);

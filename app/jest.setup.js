@@ -1,0 +1,28 @@
+process.env.WEATHER_PREP_API_URL = 'http://backend.test';
+
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock')
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock')
+);
+jest.mock('react-native-geolocation-service', () => ({
+  getCurrentPosition: jest.fn(),
+  requestAuthorization: jest.fn(),
+}));
+jest.mock('react-native-localize', () =>
+  require('react-native-localize/mock/jest')
+);
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);

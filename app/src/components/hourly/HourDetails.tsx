@@ -1,0 +1,53 @@
+import { SIZES, useTheme } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Spoken } from '@components/common/Spoken';
+import { useLanguage } from '@i18n/index';
+import { speak } from '@weather-prep/core';
+import type { HourlyPoint } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { fullFigures } from './hourWords';
+
+interface Props {
+  hour: HourlyPoint;
+  testID: string;
+}
+
+export const HourDetails = ({ hour, testID }: Props): ReactElement => {
+  const { t } = useTranslation('hourly');
+  const lang = useLanguage();
+  return (
+    <View
+      testID={testID}
+      style={[styles.details, { backgroundColor: useTheme().colors.screen }]}>
+      {Object.entries(fullFigures(lang, hour)).map(([figure, value]) => {
+        const name = t(`figure.${figure}`);
+        return (
+          <Spoken
+            key={figure}
+            label={speak(lang, `${name}, ${value}`)}
+            style={styles.pair}>
+            <AppText variant="caption" tone="textSoft">
+              {name}
+            </AppText>
+            <AppText variant="caption" bold>
+              {value}
+            </AppText>
+          </Spoken>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  details: { gap: 6, paddingHorizontal: SIZES.margin, paddingVertical: 12 },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

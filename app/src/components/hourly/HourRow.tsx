@@ -1,0 +1,146 @@
+import { SIZES, useTheme } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import type { Tone } from '@components/common/AppText';
+import { Icon } from '@components/common/Icon';
+import { Touchable } from '@components/common/Touchable';
+import { SkySymbol } from '@components/symbols/SkySymbol';
+import { useLanguage } from '@i18n/index';
+import { isNight, isPrecipitation, SCALES } from '@weather-prep/core';
+import type { HourlyPoint } from '@weather-prep/core';
+import { memo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { HourDetails } from './HourDetails';
+import { briefFigures, clockOf, COLUMNS, spokenHour } from './hourWords';
+
+type Column = (typeof COLUMNS)[number];
+
+const FLEX = {
+  time: { flex: 46 },
+  tempC: { flex: 70 },
+  popPct: { flex: 42 },
+  windMs: { flex: 60 },
+  uvIndex: { flex: 40 },
+  airGrade: { flex: 66 },
+};
+
+/** The columns' width at normal text size, with the margins. */
+const TABLE_WIDTH = 356;
+
+/** False when the figures must stack under the hour to stay whole. */
+export const useFitsTable = (): boolean => {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min(width, SIZES.column) / fontScale >= TABLE_WIDTH;
+};
+
+const stressOf = (hour: HourlyPoint, column: Column): Tone | null => {
+  if (column === 'popPct' && isPrecipitation(hour.sky)) return 'accent';
+  const isBadAir = (hour.airGrade ?? 0) >= SCALES.airGrade.bad;
+  return column === 'airGrade' && isBadAir ? 'danger' : null;
+};
+
+export const ColumnTitles = (): ReactElement => {
+  const { t } = useTranslation('hourly');
+  return (
+    <View
+      aria-hidden
+      style={[styles.titles, { backgroundColor: useTheme().colors.bar }]}>
+      <View style={styles.line}>
+        {(['time', 'tempC', ...COLUMNS] as const).map((column) => (
+          <AppText
+            key={column}
+            variant="caption"
+            tone="textSoft"
+            style={[FLEX[column], column !== 'time' && styles.figure]}>
+            {t(`column.${column}`)}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+};
+
+interface Props {
+  hour: HourlyPoint;
+  index: number;
+}
+
+export const HourRow = memo(({ hour, index }: Props): ReactElement => {
+  const { colors } = useTheme();
+  const { t } = useTranslation('hourly');
+  const lang = useLanguage();
+  const fitsTable = useFitsTable();
+  const [isOpen, setIsOpen] = useState(false);
+  const figures = briefFigures(lang, hour);
+
+  const cells = COLUMNS.map((column) => {
+    const stress = stressOf(hour, column);
+    return (
+      <AppText
+        key={column}
+        variant="caption"
+        tone={stress ?? 'textSoft'}
+        bold={stress !== null}
+        style={fitsTable && [FLEX[column], styles.figure]}>
+        {fitsTable ? '' : `${t(`column.${column}`)} `}
+        {figures[column]}
+      </AppText>
+    );
+  });
+
+  return (
+    <View
+      style={[
+        styles.hour,
+        { backgroundColor: colors.card, borderColor: colors.border },
+      ]}>
+      <Touchable
+        testID={`hour-row-${index}`}
+        aria-label={spokenHour(lang, t, hour)}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={styles.row}>
+        <View style={styles.line}>
+          <AppText
+            variant={fitsTable ? 'caption' : 'body'}
+            bold
+            style={fitsTable ? FLEX.time : styles.fill}>
+            {index === 0 ? t('now') : clockOf(hour)}
+          </AppText>
+          <View style={[styles.line, styles.sky, fitsTable && FLEX.tempC]}>
+            <SkySymbol
+              sky={hour.sky}
+              night={isNight(Date.parse(hour.time))}
+              size={30}
+            />
+            <AppText bold>{figures.tempC}</AppText>
+          </View>
+          {fitsTable ? (
+            cells
+          ) : (
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+          )}
+        </View>
+        {!fitsTable && <View style={styles.stacked}>{cells}</View>}
+      </Touchable>
+      {isOpen && <HourDetails hour={hour} testID={`hour-details-${index}`} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  titles: { paddingHorizontal: SIZES.margin, paddingBottom: 6 },
+  hour: { borderBottomWidth: 1 },
+  row: {
+    minHeight: SIZES.row,
+    paddingHorizontal: SIZES.margin,
+    paddingVertical: 8,
+  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  sky: { justifyContent: 'space-between', gap: 2 },
+  figure: { textAlign: 'right' },
+  stacked: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+});

@@ -1,0 +1,57 @@
+import { ON_SKY } from '@assets/theme';
+import { AppText } from '@components/common/AppText';
+import { Icon } from '@components/common/Icon';
+import { ITEM_ICONS } from '@components/symbols/itemIcons';
+import { SkySymbol } from '@components/symbols/SkySymbol';
+import { ITEMS } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+/** Below this height, the picture gives way to the buttons. */
+const ROOMY_HEIGHT = 700;
+
+export const Welcome = (): ReactElement => {
+  const { t } = useTranslation('places');
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  return (
+    <View style={styles.welcome}>
+      {isRoomy && <SkySymbol sky="partly" size={112} onSky />}
+      <AppText
+        variant="headline"
+        tone="onSky"
+        role="heading"
+        style={styles.centred}>
+        {t('shell:appName')}
+      </AppText>
+      <AppText tone="onSky" style={styles.centred}>
+        {t('onboarding.tagline')}
+      </AppText>
+      {isRoomy && (
+        <View style={styles.items}>
+          {ITEMS.map((item) => (
+            <View key={item} style={styles.disc}>
+              <Icon name={ITEM_ICONS[item]} size={22} tone="onSky" />
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  welcome: {
+    flexGrow: 1,
+    maxHeight: 420,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingTop: 8,
+    paddingBottom: 24,
+  },
+  centred: { textAlign: 'center' },
+  items: { flexDirection: 'row', gap: 8, marginTop: 20 },
+  disc: { padding: 9, borderRadius: 20, backgroundColor: ON_SKY.glass },
+});

@@ -1,0 +1,80 @@
+import { useTheme } from '@assets/theme';
+import { CrashBoundary } from '@components/shell/CrashBoundary';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import HourlyScreen from '@screens/HourlyScreen';
+import RegionPickerScreen from '@screens/RegionPickerScreen';
+import SettingsScreen from '@screens/SettingsScreen';
+import TodayScreen from '@screens/TodayScreen';
+import WeekScreen from '@screens/WeekScreen';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { pickerOpened, selectIsPickerWanted } from '@store/location';
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Linking, StatusBar } from 'react-native';
+
+import { navigationRef, openToday } from './navigationRef';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TODAY_LINK = 'weatherprep://today';
+
+export const TabNavigator = (): ReactElement => {
+  const dispatch = useAppDispatch();
+  const { scheme, colors } = useTheme();
+  const isPickerWanted = useAppSelector(selectIsPickerWanted);
+  const [screen, setScreen] = useState<keyof TabParams>();
+
+  useEffect(() => {
+    if (!isPickerWanted || !screen) return;
+    navigationRef.navigate('RegionPicker');
+    dispatch(pickerOpened());
+  }, [dispatch, isPickerWanted, screen]);
+
+  // A cold start opens on Today with or without the link.
+  useEffect(() => {
+    const links = Linking.addEventListener('url', ({ url }) => {
+      if (url.startsWith(TODAY_LINK)) openToday();
+    });
+    return () => links.remove();
+  }, []);
+
+  const onScreenShown = (): void =>
+    setScreen(navigationRef.getCurrentRoute()?.name);
+
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, ...colors, background: colors.screen },
+  };
+  const isTopDark = theme.dark || (screen ?? 'Today') === 'Today';
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={onScreenShown}
+      onStateChange={onScreenShown}>
+      <StatusBar barStyle={isTopDark ? 'light-content' : 'dark-content'} />
+      <Tab.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ navigation, children }) => (
+          <CrashBoundary
+            onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {children}
+          </CrashBoundary>
+        )}
+        tabBar={(props) => <TabBar {...props} />}>
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="Hourly" component={HourlyScreen} />
+        <Tab.Screen name="Week" component={WeekScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+        <Tab.Screen name="RegionPicker" component={RegionPickerScreen} />
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+};

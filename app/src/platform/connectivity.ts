@@ -1,0 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
+
+/** Reports the present state and then each change. Returns the way to stop. */
+export const watchConnectivity = (
+  listener: (isOnline: boolean) => void
+): (() => void) => {
+  // Left alone, the library polls a Google address wherever the system gives no reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  // Null means not known yet, which is no reason to say "offline".
+  return NetInfo.addEventListener(({ isConnected }) =>
+    listener(isConnected !== false)
+  );
+};
