@@ -5,20 +5,24 @@ import { useEffect } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import enForecast from './en/forecast.json';
 import enHourly from './en/hourly.json';
 import enPlaces from './en/places.json';
 import enShell from './en/shell.json';
+import koForecast from './ko/forecast.json';
 import koHourly from './ko/hourly.json';
 import koPlaces from './ko/places.json';
 import koShell from './ko/shell.json';
 
 export const resources = {
   en: {
+    forecast: enForecast,
     hourly: enHourly,
     places: enPlaces,
     shell: enShell,
   },
   ko: {
+    forecast: koForecast,
     hourly: koHourly,
     places: koPlaces,
     shell: koShell,

@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import type { Reducer, ReducersMapObject } from '@reduxjs/toolkit';
 
+import { persistedChecklist } from './checklist/slice';
 import { clockSlice } from './clock/slice';
 import { persistedForecast } from './forecast/slice';
 import { persistedLocation } from './location/slice';
@@ -8,6 +9,7 @@ import { persistedSettings } from './settings';
 
 /** Factories, since a persisted reducer holds its store's pending writes. */
 const SLICES = {
+  checklist: persistedChecklist,
   clock: () => clockSlice.reducer,
   forecast: persistedForecast,
   location: persistedLocation,
