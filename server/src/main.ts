@@ -6,10 +6,9 @@ const serve = async (): Promise<void> => {
   const settings = readSettings(process.env);
   const logger = createLogger(settings);
   const server = await startServer({ settings, now: Date.now, logger });
-  logger.info({ url: server.url }, 'Ready');
-
   await new Promise((resolve) => {
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
+    logger.info({ url: server.url }, 'Ready');
   });
   await server.close();
   logger.info('Stopped');

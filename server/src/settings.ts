@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import * as v from 'valibot';
 
 const NO_KEY = `is not set, and the server never passes sample weather off as real.
@@ -26,6 +28,12 @@ const webAddress = v.pipe(
   v.regex(/^https?:\/\/[^@/]+(\/|$)/, WEB_ADDRESS)
 );
 
+const isProxyList = (list: string): boolean =>
+  list.split(',').every((entry) => {
+    const [address = ''] = entry.trim().split('/');
+    return /^(loopback|linklocal|uniquelocal)$/.test(address) || isIP(address);
+  });
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 const environmentSchema = v.object(
@@ -43,7 +51,16 @@ const environmentSchema = v.object(
       )
     ),
     RATE_LIMIT: v.optional(wholeNumber(0, 1e12), '1200'),
-    TRUST_PROXY: v.optional(v.string(), 'loopback'),
+    TRUST_PROXY: v.optional(
+      v.pipe(
+        v.string(),
+        v.check(
+          isProxyList,
+          'must list addresses or ranges, such as loopback,10.0.0.0/8'
+        )
+      ),
+      'loopback'
+    ),
     PUSH_RELAY_URL: v.optional(webAddress),
     LOG_LEVEL: v.optional(
       v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),

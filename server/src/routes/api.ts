@@ -1,4 +1,9 @@
-import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import {
+  type IncomingMessage,
+  maxHeaderSize,
+  type Server,
+  type ServerResponse,
+} from 'node:http';
 
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {
@@ -17,6 +22,7 @@ import { answerError, badField, Problem, sendProblem } from './problem.ts';
 
 export const MOST_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
+const CLOSING_GRACE_MS = 8000;
 const ADDRESSES_TRACKED = 100_000;
 
 /** The `response` of a route that answers 204. */
@@ -61,6 +67,19 @@ const compileValidator: FastifySchemaCompiler<v.GenericSchema> =
     };
   };
 
+/** Node waits for a kept-alive connection that was busy when closing began, and for a stalled one. */
+const dismissClients = (server: Server): void => {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50).unref();
+  const deadline = setTimeout(
+    () => server.closeAllConnections(),
+    CLOSING_GRACE_MS
+  ).unref();
+  server.once('close', () => {
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  });
+};
+
 /** The HTTP side with no routes yet: validation, limits and errors. */
 export const createApi = async (
   settings: Pick<Settings, 'rateLimit' | 'trustProxy'>,
@@ -74,9 +93,15 @@ export const createApi = async (
     bodyLimit: MOST_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy,
+    // An id of any length reaches its schema, which names the field.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: answerError,
   }).withTypeProvider<ValibotTypes>();
 
+  // Some clients send a content type with no body, which must not fail a deletion.
+  api.addHttpMethod('DELETE', { overrideExisting: true });
+  api.removeContentTypeParser('text/plain');
+  api.addHook('preClose', async () => dismissClients(api.server));
   api.setValidatorCompiler(compileValidator);
   api.setSerializerCompiler(() => JSON.stringify);
   api.setErrorHandler(answerError);

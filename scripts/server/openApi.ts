@@ -1,0 +1,62 @@
+import swagger from '@fastify/swagger';
+import { toJsonSchema } from '@valibot/to-json-schema';
+import type { FastifySchema } from 'fastify';
+import { pino } from 'pino';
+import type { GenericSchema } from 'valibot';
+
+import manifest from '../../server/package.json';
+import { createApi } from '../../server/src/routes/api.ts';
+import { registerRoutes } from '../../server/src/routes/index.ts';
+import { problemSchema } from '../../server/src/routes/problem.ts';
+import type { Services } from '../../server/src/services.ts';
+
+export const OPENAPI_FILE = new URL('../../docs/openapi.json', import.meta.url);
+
+// JSON Schema has no words for a custom check or a transformation, so those are left out.
+const convert = (schema: unknown): object | undefined =>
+  schema
+    ? toJsonSchema(schema as GenericSchema, {
+        target: 'draft-2020-12',
+        errorMode: 'ignore',
+      })
+    : undefined;
+
+const describeRoute = (schema: FastifySchema): FastifySchema => ({
+  summary: schema.summary,
+  params: convert(schema.params),
+  querystring: convert(schema.querystring),
+  body: convert(schema.body),
+  response: {
+    ...Object.fromEntries(
+      Object.entries(schema.response ?? {}).map(([status, body]) => [
+        status,
+        { description: 'Success', ...convert(body) },
+      ])
+    ),
+    default: {
+      description: 'A refusal or a failure',
+      content: {
+        'application/problem+json': { schema: convert(problemSchema) },
+      },
+    },
+  },
+});
+
+/** The OpenAPI document, from the schemas that the routes validate with. */
+export const describeApi = async (): Promise<object> => {
+  const api = await createApi(
+    { rateLimit: 0, trustProxy: 'loopback' },
+    pino({ enabled: false })
+  );
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Weather Preparation', version: manifest.version },
+    },
+    transform: ({ schema, url }) => ({ schema: describeRoute(schema), url }),
+  });
+  // No request is made, so no service is used.
+  registerRoutes(api, {} as Services);
+  await api.ready();
+  return api.swagger();
+};
