@@ -16,27 +16,32 @@ export const widgetSpeech = (
   lang: Language,
   { title, stamp, notice, weather }: Omit<WidgetFrame, 'spoken'>
 ): WidgetFrame['spoken'] => {
-  const say = (...lines: (string | null)[]): string =>
-    speak(lang, [title, ...lines, stamp].filter(Boolean).join('. '));
+  const join = (...lines: (string | null)[]): string =>
+    lines.filter(Boolean).join('. ');
+  const ending = stamp && speak(lang, stamp);
   if (!weather) {
-    return { small: say(notice), medium: say(notice), large: say(notice) };
+    const same = join(title, notice, ending);
+    return { small: same, medium: same, large: same };
   }
   const { symbol, temperature, feelsLike, heading, items, note, nextHour } =
     weather;
-  const now = `${skyName(lang, skyOf(symbol))}, ${temperature}`;
-  const checklist = [
-    feelsLike,
+  const now = speak(lang, `${skyName(lang, skyOf(symbol))}, ${temperature}`);
+  const checklist = join(
+    speak(lang, feelsLike),
     heading,
     items.map(({ label }) => label).join(', '),
-    note,
-  ];
-  const next = translator(lang)('widgets:nextHour', {
-    ...nextHour,
-    sky: skyName(lang, skyOf(nextHour.symbol)),
-  });
+    note
+  );
+  const next = speak(
+    lang,
+    translator(lang)('widgets:nextHour', {
+      ...nextHour,
+      sky: skyName(lang, skyOf(nextHour.symbol)),
+    })
+  );
   return {
-    small: say(now),
-    medium: say(now, ...checklist),
-    large: say(now, ...checklist, next),
+    small: join(title, now, ending),
+    medium: join(title, now, checklist, ending),
+    large: join(title, now, checklist, next, ending),
   };
 };

@@ -4,10 +4,12 @@ import { forecastRoutes } from './forecast.ts';
 import { healthRoute } from './health.ts';
 import { installRoutes } from './installs.ts';
 import { statsRoutes } from './stats.ts';
+import { widgetRoute } from './widget.ts';
 
 /** Both the server and the OpenAPI file are made from this list. */
 export const registerRoutes = (api: Api, services: Services): void => {
   forecastRoutes(api, services);
+  widgetRoute(api, services);
   installRoutes(api, services);
   statsRoutes(api, services);
   healthRoute(api, services);
