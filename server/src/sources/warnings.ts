@@ -128,8 +128,11 @@ export const warningsFeed: Feed<WarningLog> = {
   stepsBack: 0,
   validFor: HOUR,
   async read(ask, _, { held, now }) {
-    const from = Math.max((held?.issuedAt ?? 0) - DAY, now - REACH);
-    const rows = await askForEvents(ask, Math.min(from, now), now);
+    // "No events" may have been a fault, so an empty log is read again in full.
+    const readUpTo =
+      held && Object.keys(held.data).length > 0 ? held.issuedAt : 0;
+    const from = Math.max(Math.min(readUpTo, now) - DAY, now - REACH);
+    const rows = await askForEvents(ask, from, now);
     return { issuedAt: now, data: parseWarnings(rows) };
   },
   merge: mergeLogs,

@@ -1,0 +1,19 @@
+import { existsSync, readFileSync } from 'node:fs';
+
+import { openEnvelope } from '../../src/sources/envelope.ts';
+
+const FOLDER = new URL(
+  '../../../../shared/providers/recorded/',
+  import.meta.url
+);
+
+/** Test options. Real replies belong to their publishers, so they are not in the repository. */
+export const WITH_RECORDINGS = {
+  skip: !existsSync(FOLDER) && 'the recorded replies are not here',
+};
+
+export const recordedText = (name) =>
+  readFileSync(new URL(name, FOLDER), 'utf8');
+
+export const recordedRows = (name) =>
+  openEnvelope(200, recordedText(name)).rows;
