@@ -3,7 +3,6 @@ import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
 import type { IconName } from '@components/common/Icon';
 import { Touchable } from '@components/common/Touchable';
-import { LocationNotice } from '@components/places/LocationNotice';
 import { BottomEdge } from '@components/shell/BottomEdge';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
@@ -67,16 +66,13 @@ export const TabBar = ({
   });
 
   return (
-    <>
-      <LocationNotice />
-      <BottomEdge>
-        <View
-          accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
-          style={[styles.tabs, { borderColor: colors.border }]}>
-          {tabs}
-        </View>
-      </BottomEdge>
-    </>
+    <BottomEdge>
+      <View
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        style={[styles.tabs, { borderColor: colors.border }]}>
+        {tabs}
+      </View>
+    </BottomEdge>
   );
 };
 

@@ -6,8 +6,12 @@ export const watchConnectivity = (
 ): (() => void) => {
   // Left alone, the library polls a Google address wherever the system gives no reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  // Null means not known yet, which is no reason to say "offline".
-  return NetInfo.addEventListener(({ isConnected }) =>
-    listener(isConnected !== false)
-  );
+  let wasOnline: boolean | undefined;
+  // Android also reports each change of signal strength.
+  return NetInfo.addEventListener(({ isConnected }) => {
+    // Null means not known yet, which is no reason to say "offline".
+    const isOnline = isConnected !== false;
+    if (isOnline !== wasOnline) listener(isOnline);
+    wasOnline = isOnline;
+  });
 };

@@ -1,4 +1,6 @@
 import { ScreenFrame } from '@components/common/ScreenFrame';
+import { NoForecast } from '@components/forecast/NoForecast';
+import { PullToRefresh } from '@components/forecast/PullToRefresh';
 import { HourlyForecast } from '@components/hourly/HourlyForecast';
 import { useLanguage } from '@i18n/index';
 import { selectBundle } from '@store/forecast';
@@ -6,7 +8,6 @@ import { useAppSelector } from '@store/hooks';
 import { selectPlace } from '@store/location';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 const HourlyScreen = (): ReactElement => {
   const { t } = useTranslation('hourly');
@@ -15,7 +16,9 @@ const HourlyScreen = (): ReactElement => {
   const bundle = useAppSelector(selectBundle);
   return (
     <ScreenFrame title={t('title')} subtitle={place?.name[lang]}>
-      <ScrollView>{bundle && <HourlyForecast bundle={bundle} />}</ScrollView>
+      <PullToRefresh testID="hourly">
+        {bundle ? <HourlyForecast bundle={bundle} /> : <NoForecast />}
+      </PullToRefresh>
     </ScreenFrame>
   );
 };

@@ -1,6 +1,8 @@
 import { SIZES } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { PanelBar } from '@components/common/PanelBar';
+import { DataBanner } from '@components/forecast/DataBanner';
+import { ExpiredForecastNotice } from '@components/forecast/ExpiredForecastNotice';
 import { useLanguage } from '@i18n/index';
 import { selectNow } from '@store/clock';
 import { useAppSelector } from '@store/hooks';
@@ -29,7 +31,8 @@ export const HourlyForecast = ({
   const { t } = useTranslation('hourly');
   const lang = useLanguage();
   const fitsTable = useFitsTable();
-  const thisHour = useAppSelector((state) => startOfHour(selectNow(state)));
+  const now = useAppSelector(selectNow);
+  const thisHour = startOfHour(now);
   const hours = useMemo(
     () => hoursFrom(bundle, thisHour, HOURS_SHOWN),
     [bundle, thisHour]
@@ -37,6 +40,8 @@ export const HourlyForecast = ({
 
   return (
     <>
+      <DataBanner bundle={bundle} />
+      <ExpiredForecastNotice bundle={bundle} now={now} />
       <HourlyChart hours={hours} />
       {hours.map((hour, index) => {
         const at = Date.parse(hour.time);

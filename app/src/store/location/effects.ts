@@ -4,9 +4,8 @@ import { checkEnded } from '../forecast/slice';
 import type { AddEffects } from '../index';
 import { appForegrounded, appLaunched } from '../lifecycle';
 import { followPhone } from './locate';
-import { presentFormOf } from './places';
+import { renewPlace } from './places';
 import { selectPlace } from './selectors';
-import { locationActions } from './slice';
 
 export const addLocationEffects: AddEffects = (startListening) => {
   startListening({
@@ -19,11 +18,8 @@ export const addLocationEffects: AddEffects = (startListening) => {
     actionCreator: checkEnded,
     effect: ({ payload }, { dispatch, getState }) => {
       const saved = selectPlace(getState());
-      if (payload.failure !== 'unknownRegion' || !saved) return;
-      const place = presentFormOf(saved);
-      if (place.code !== saved.code) {
-        dispatch(locationActions.placeSucceeded(place));
-      }
+      if (payload.failure === 'unknownRegion' && saved)
+        dispatch(renewPlace(saved));
     },
   });
 };

@@ -11,15 +11,19 @@ export const placeNear = (point: Coordinates): Place | null => {
   return region && placeOf(region);
 };
 
-/** A saved place as today's table has it: if its code is gone, the region nearest its centre. */
-export const presentFormOf = (saved: Place): Place => {
-  const region = findRegion(saved.code);
-  return region ? placeOf(region) : (placeNear(saved) ?? saved);
-};
+/** A saved place whose code the table has lost gives way to the region nearest its centre. */
+export const renewPlace =
+  (saved: Place): AppThunk<Place> =>
+  (dispatch) => {
+    const successor = findRegion(saved.code) ? null : placeNear(saved);
+    if (!successor) return saved;
+    dispatch(locationActions.codeRetired({ code: saved.code, successor }));
+    return successor;
+  };
 
-/** A recent choice may date from an older region table. */
 export const chooseRegion =
   (place: Place): AppThunk =>
   (dispatch) => {
-    dispatch(locationActions.regionChosen(presentFormOf(place)));
+    // A recent choice may date from an older table.
+    dispatch(locationActions.regionChosen(dispatch(renewPlace(place))));
   };

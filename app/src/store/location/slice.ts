@@ -64,9 +64,12 @@ const slice = createSlice({
       const others = state.recents.filter(({ code }) => code !== place.code);
       state.recents = [place, ...others].slice(0, MOST_RECENT_PLACES);
     },
-    /** The region table has retired the place's code. */
-    placeSucceeded: (state, { payload }: PayloadAction<Place>) => {
-      state.place = payload;
+    codeRetired: (
+      state,
+      { payload }: PayloadAction<{ code: string; successor: Place }>
+    ) => {
+      if (state.place?.code === payload.code) state.place = payload.successor;
+      state.recents = state.recents.filter(({ code }) => code !== payload.code);
     },
     attemptStarted: (
       state,
