@@ -167,7 +167,8 @@ export const createIssueReader = ({
       throw error;
     } finally {
       // After a pause, one call finds out for those queued behind it.
-      lane.queue.concurrency = lane.faults.isTripped ? 1 : READS_AT_ONCE;
+      const isWary = lane.faults.isTripped || late.isTripped;
+      lane.queue.concurrency = isWary ? 1 : READS_AT_ONCE;
     }
   };
 

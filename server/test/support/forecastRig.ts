@@ -53,13 +53,13 @@ export const forecastRig = async (
   });
 
   /** Another process on the same database, or the same one after a restart. */
-  const startService = async (settings = {}) => {
+  const startService = async (settings = {}, ownTiming = timing) => {
     const db = await openStore(store);
     const service = createForecastService({
       db,
       now,
       log,
-      timing,
+      timing: ownTiming,
       settings: {
         providerKey: standin.key,
         providerUrl: standin.url,
@@ -79,7 +79,6 @@ export const forecastRig = async (
   return {
     standin,
     service,
-    store,
     startService,
     logs,
     now,

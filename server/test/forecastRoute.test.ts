@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+
+import { parseBundle } from '@weather-prep/core';
+import { pino } from 'pino';
+
+import { createApi } from '../src/routes/api.ts';
+import { forecastRoutes } from '../src/routes/forecast.ts';
+import { forecastRig, GANGNAM, iso } from './support/forecastRig.ts';
+import { recordedText, WITH_RECORDINGS } from './support/recorded.ts';
+
+const routeRig = async (t, options = {}) => {
+  const rig = await forecastRig(t, { at: '2026-07-15 09:40', ...options });
+  const api = await createApi(
+    { rateLimit: 0, trustProxy: 'loopback' },
+    pino({ level: 'silent' })
+  );
+  const forecast = { ...rig.service };
+  forecastRoutes(api, { forecast, now: rig.now });
+  t.after(() => api.close());
+  const get = (headers = {}, query = `regionCode=${GANGNAM.code}`) =>
+    api.inject({ url: `/forecast?${query}`, headers });
+  return { ...rig, forecast, get };
+};
+
+test('a bundle goes out plain or, when asked, compressed to under 3 KB', async (t) => {
+  // The evening issue reaches furthest, and this scenario has a warning.
+  const { get } = await routeRig(t, {
+    at: '2027-01-15 17:20',
+    scenario: 'cold-snap',
+  });
+  const plain = await get({ 'accept-encoding': 'gzip;q=0' });
+  const packed = await get({ 'accept-encoding': 'gzip, deflate, br' });
+  assert.deepEqual(parseBundle(plain.json()), plain.json());
+  assert.deepEqual(
+    [packed.headers['content-encoding'], packed.headers.vary],
+    ['gzip', 'accept-encoding']
+  );
+  assert.equal(gunzipSync(packed.rawPayload).toString(), plain.body);
+  assert.ok(packed.rawPayload.length <= 3000);
+});
+
+test(
+  'a real forecast, less regular than a made-up one, is under 3 KB too',
+  WITH_RECORDINGS,
+  async (t) => {
+    const { get, standin } = await routeRig(t, {
+      at: '2026-10-01 23:20',
+      scenario: 'heat-wave',
+    });
+    const body = recordedText(
+      'getVilageFcst/seoul-20261001-2300-bare-numbers.json'
+    );
+    standin.fail('getVilageFcst', {
+      status: 200,
+      contentType: 'application/json',
+      body,
+    });
+    const { daily } = (await get()).json();
+    assert.deepEqual(
+      daily
+        .slice(1, 5)
+        .map(({ minC, maxC, popAm, skyAm }) => [minC, maxC, popAm, skyAm]),
+      [
+        [12, 21, 0, 'clear'],
+        [11, 22, 30, 'clear'],
+        [14, 23, 30, 'clear'],
+        [15, 21, 70, 'rain'],
+      ]
+    );
+    const { length } = (await get({ 'accept-encoding': 'gzip' })).rawPayload;
+    t.diagnostic(`${length} bytes`);
+    assert.ok(length <= 3000);
+  }
+);
+
+test('304 until something changes', async (t) => {
+  const { get, advance } = await routeRig(t);
+  const { etag } = (await get()).headers;
+  advance(4);
+  const unchanged = await get({ 'if-none-match': `"other", ${etag}` });
+  assert.deepEqual(
+    [unchanged.statusCode, unchanged.body, unchanged.headers.etag],
+    [304, '', etag]
+  );
+  advance(16);
+  const changed = await get({ 'if-none-match': etag });
+  assert.deepEqual(
+    [changed.statusCode, changed.json().hourly[0].time],
+    [200, iso('2026-07-15 10:00')]
+  );
+});
+
+test('a reply is reused within its minute, unless a provider has yet to answer', async (t) => {
+  const { get, forecast, bundle } = await routeRig(t);
+  const answer = { bundle: await bundle(), settled: false };
+  const answerFor = t.mock.method(forecast, 'answerFor', async () => answer);
+  await get();
+  answer.settled = true;
+  await get();
+  await get();
+  assert.equal(answerFor.mock.callCount(), 2);
+});
+
+test('a neighbourhood that the table lacks is answered from its district, under its own code', async (t) => {
+  const { get } = await routeRig(t);
+  assert.deepEqual((await get({}, 'regionCode=1168099900')).json(), {
+    ...(await get()).json(),
+    regionCode: '1168099900',
+  });
+});
+
+test('a malformed code is 400 and an unknown one 404, each saying why and calling nobody', async (t) => {
+  const { get, standin } = await routeRig(t);
+  for (const [query, status, detail] of [
+    ['', 400, /regionCode is required/],
+    ['regionCode=gangnam', 400, /10-digit/],
+    ['regionCode=1168000000&regionCode=1168000000', 400, /10-digit/],
+    ['regionCode=9999999999', 404, /No region has the code 9999999999/],
+  ]) {
+    const reply = await get({}, query);
+    assert.equal(reply.statusCode, status);
+    assert.match(reply.headers['content-type'], /^application\/problem\+json/);
+    assert.match(reply.json().detail, detail);
+  }
+  assert.equal(standin.calls(), 0);
+});
+
+test('every source failing is a 503, which is not kept', async (t) => {
+  const { get, standin, advance } = await routeRig(t);
+  standin.fail('all', 'blocked');
+  const reply = await get();
+  assert.deepEqual([reply.statusCode, reply.json().status], [503, 503]);
+  standin.fail('all', null);
+  advance(0.25);
+  assert.equal((await get()).statusCode, 200);
+});
