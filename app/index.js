@@ -1,6 +1,8 @@
+import { registerAlertHandlers } from '@background/register';
 import { AppRegistry } from 'react-native';
 
 import App from './App';
 import { name } from './app.json';
 
 AppRegistry.registerComponent(name, () => App);
+registerAlertHandlers();

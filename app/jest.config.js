@@ -9,6 +9,6 @@ module.exports = {
       require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@reduxjs|react-redux|immer))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@reduxjs|react-redux|immer|uuid|p-limit|yocto-queue))',
   ],
 };

@@ -9,6 +9,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
 );
+jest.mock('react-native-background-fetch', () => ({
+  NETWORK_TYPE_ANY: 1,
+  configure: jest.fn(async () => 2),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+  stop: jest.fn(async () => true),
+}));
 jest.mock('react-native-device-info', () =>
   require('react-native-device-info/jest/react-native-device-info-mock')
 );

@@ -8,10 +8,12 @@ import { AppState } from 'react-native';
 import enForecast from './en/forecast.json';
 import enHourly from './en/hourly.json';
 import enPlaces from './en/places.json';
+import enSettings from './en/settings.json';
 import enShell from './en/shell.json';
 import koForecast from './ko/forecast.json';
 import koHourly from './ko/hourly.json';
 import koPlaces from './ko/places.json';
+import koSettings from './ko/settings.json';
 import koShell from './ko/shell.json';
 
 export const resources = {
@@ -19,12 +21,14 @@ export const resources = {
     forecast: enForecast,
     hourly: enHourly,
     places: enPlaces,
+    settings: enSettings,
     shell: enShell,
   },
   ko: {
     forecast: koForecast,
     hourly: koHourly,
     places: koPlaces,
+    settings: koSettings,
     shell: koShell,
   },
 };

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
+import { registerAlertHandlers } from '@background/register';
 import i18n from '@i18n/index';
 
 import App from '../App';
@@ -11,4 +12,5 @@ const labelPage = (): void => {
 labelPage();
 i18n.on('languageChanged', labelPage);
 
+registerAlertHandlers();
 createRoot(document.getElementById('root')!).render(<App />);

@@ -9,6 +9,7 @@ import TodayScreen from '@screens/TodayScreen';
 import WeekScreen from '@screens/WeekScreen';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { pickerOpened, selectIsPickerWanted } from '@store/location';
+import { useScreenStats } from '@store/stats/useScreenStats';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Linking, StatusBar } from 'react-native';
@@ -26,6 +27,7 @@ export const TabNavigator = (): ReactElement => {
   const { scheme, colors } = useTheme();
   const isPickerWanted = useAppSelector(selectIsPickerWanted);
   const [screen, setScreen] = useState<keyof TabParams>();
+  useScreenStats(screen);
 
   useEffect(() => {
     if (!isPickerWanted || !screen) return;

@@ -1,6 +1,26 @@
+import { ScreenFrame } from '@components/common/ScreenFrame';
+import { AlertsSection } from '@components/settings/AlertsSection';
+import { LocationSection } from '@components/settings/LocationSection';
+import { PrivacySection } from '@components/settings/PrivacySection';
+import { SourcesSection } from '@components/settings/SourcesSection';
+import { ThemeSection } from '@components/settings/ThemeSection';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
-const SettingsScreen = (): ReactElement => <View />;
+const SettingsScreen = (): ReactElement => {
+  const { t } = useTranslation('shell');
+  return (
+    <ScreenFrame title={t('tabs.Settings')}>
+      <ScrollView testID="settings">
+        <LocationSection />
+        <AlertsSection />
+        <ThemeSection />
+        <PrivacySection />
+        <SourcesSection />
+      </ScrollView>
+    </ScreenFrame>
+  );
+};
 
 export default SettingsScreen;

@@ -1,10 +1,16 @@
+import { addAlertEffects } from './alerts/effects';
 import { addClockEffects } from './clock/effects';
 import { addForecastEffects } from './forecast/effects';
 import type { AddEffects } from './index';
 import { addLocationEffects } from './location/effects';
+import { addOutboxEffects } from './outbox/effects';
+import { addStatsEffects } from './stats/effects';
 
 export const EFFECTS: AddEffects[] = [
   addClockEffects,
   addForecastEffects,
   addLocationEffects,
+  addOutboxEffects,
+  addAlertEffects,
+  addStatsEffects,
 ];

@@ -1,19 +1,23 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import type { Reducer, ReducersMapObject } from '@reduxjs/toolkit';
 
+import { persistedAlerts } from './alerts/slice';
 import { persistedChecklist } from './checklist/slice';
 import { clockSlice } from './clock/slice';
 import { persistedForecast } from './forecast/slice';
 import { persistedLocation } from './location/slice';
 import { persistedSettings } from './settings';
+import { persistedStats } from './stats';
 
 /** Factories, since a persisted reducer holds its store's pending writes. */
 const SLICES = {
+  alerts: persistedAlerts,
   checklist: persistedChecklist,
   clock: () => clockSlice.reducer,
   forecast: persistedForecast,
   location: persistedLocation,
   settings: persistedSettings,
+  stats: persistedStats,
 };
 
 export type RootState = {

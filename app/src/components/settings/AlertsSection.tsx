@@ -1,0 +1,80 @@
+import { Icon } from '@components/common/Icon';
+import { ToggleRow } from '@components/common/ToggleRow';
+import { Touchable } from '@components/common/Touchable';
+import { useLanguage } from '@i18n/index';
+import { openNotificationSettings } from '@platform/notificationPermission';
+import { selectAlertChoices, switchAlert } from '@store/alerts';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { selectPlace } from '@store/location';
+import { selectPending } from '@store/outbox';
+import { ALERT_TOGGLES } from '@weather-prep/core';
+import type { AlertToggle } from '@weather-prep/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Outcome } from './Outcome';
+import { Footnote, Section } from './Section';
+import { SummaryTimeRow } from './SummaryTimeRow';
+
+export const AlertsSection = (): ReactElement => {
+  const dispatch = useAppDispatch();
+  const { t } = useTranslation('settings');
+  const lang = useLanguage();
+  const { toggles, isRefused } = useAppSelector(selectAlertChoices);
+  const place = useAppSelector(selectPlace);
+  const isUnsaved = useAppSelector(
+    (state) => selectPending(state, 'putPrefs') === 'failed'
+  );
+
+  const toggleRow = (toggle: AlertToggle): ReactElement => (
+    <ToggleRow
+      key={toggle}
+      testID={`alert-${toggle}`}
+      label={t(`alerts.${toggle}`)}
+      hint={t(`alerts.hints.${toggle}`, { defaultValue: '' })}
+      value={toggles[toggle]}
+      onChange={(isOn) => dispatch(switchAlert(toggle, isOn))}
+    />
+  );
+  return (
+    <Section title={t('alerts.title')}>
+      <View>
+        {isRefused && (
+          <Touchable
+            testID="allow-notifications"
+            onPress={() => openNotificationSettings().catch(console.warn)}>
+            <Outcome
+              tone="danger"
+              icon="bell-off-outline"
+              text={t('alerts.refused')}>
+              <Icon name="open-in-new" size={18} tone="danger" />
+            </Outcome>
+          </Touchable>
+        )}
+        <Footnote
+          testID="alerts-region"
+          text={
+            place
+              ? t('alerts.region', { region: place.name[lang] })
+              : t('alerts.noRegion')
+          }
+        />
+      </View>
+      {toggleRow('summary')}
+      <SummaryTimeRow />
+      {ALERT_TOGGLES.filter((toggle) => toggle !== 'summary').map(toggleRow)}
+      <View>
+        {isUnsaved && (
+          <Outcome
+            testID="alerts-unsaved"
+            tone="danger"
+            icon="cloud-off-outline"
+            text={t('alerts.unsaved')}
+          />
+        )}
+        <Footnote text={t('alerts.limits')} />
+      </View>
+    </Section>
+  );
+};

@@ -1,0 +1,39 @@
+import { ToggleRow } from '@components/common/ToggleRow';
+import { selectIsAnyAlertOn } from '@store/alerts';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
+import { serverDataDeletionQueued, statsDeletionQueued } from '@store/outbox';
+import { consentChanged, selectStatsConsent } from '@store/stats';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeletionRow } from './DeletionRow';
+import { Section } from './Section';
+
+export const PrivacySection = (): ReactElement => {
+  const dispatch = useAppDispatch();
+  const { t } = useTranslation('settings');
+  const hasConsent = useAppSelector(selectStatsConsent);
+  const isAnyAlertOn = useAppSelector(selectIsAnyAlertOn);
+  return (
+    <Section title={t('privacy.title')}>
+      <ToggleRow
+        testID="stats-consent"
+        label={t('places:onboarding.consent')}
+        hint={t('privacy.consentHint')}
+        value={hasConsent}
+        onChange={(consent) => dispatch(consentChanged(consent))}
+      />
+      <DeletionRow
+        testID="delete-stats"
+        kind="deleteStats"
+        onConfirm={() => dispatch(statsDeletionQueued())}
+      />
+      <DeletionRow
+        testID="delete-server-data"
+        kind="deleteInstall"
+        isUndone={isAnyAlertOn}
+        onConfirm={() => dispatch(serverDataDeletionQueued())}
+      />
+    </Section>
+  );
+};

@@ -1,0 +1,4 @@
+import DeviceInfo from 'react-native-device-info';
+
+export const appVersion = (): string =>
+  `${DeviceInfo.getVersion()} (${DeviceInfo.getBuildNumber()})`;

@@ -1,0 +1,3 @@
+export { summaryTimeChosen } from './choices';
+export { switchAlert } from './permission';
+export * from './selectors';

@@ -1,0 +1,38 @@
+import { clockTicked } from '../clock';
+import type { AddEffects } from '../index';
+import { appBackgrounded, appLaunched } from '../lifecycle';
+import { isReconnection, selectOutbox } from './selectors';
+import { createSender } from './sender';
+
+/** A burst of taps goes in one request, and never as part of the launch. */
+export const EVENTS_WAIT = 5000;
+
+export const addOutboxEffects: AddEffects = (startListening) =>
+  startListening({
+    actionCreator: appLaunched,
+    effect: (_launch, { dispatch, getState }) => {
+      const { sendEntries, sendEvents } = createSender(dispatch, getState);
+
+      // The clock ticks each minute and on each return to the app.
+      startListening({
+        predicate: (action, state, before) =>
+          selectOutbox(state).lastSerial !== selectOutbox(before).lastSerial ||
+          clockTicked.match(action) ||
+          isReconnection(action, before),
+        effect: sendEntries,
+      });
+      startListening({
+        predicate: (action, state, before) =>
+          state.stats.lastSerial !== before.stats.lastSerial ||
+          appBackgrounded.match(action) ||
+          isReconnection(action, before),
+        effect: async (action, { cancelActiveListeners, delay }) => {
+          cancelActiveListeners();
+          if (!appBackgrounded.match(action)) await delay(EVENTS_WAIT);
+          await sendEvents();
+        },
+      });
+
+      return sendEntries();
+    },
+  });

@@ -1,0 +1,2 @@
+export { selectPending } from './selectors';
+export { serverDataDeletionQueued, statsDeletionQueued } from './slice';

@@ -1,0 +1,77 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import { MOST_EVENTS_IN_BATCH, STATS_EVENTS } from '@weather-prep/core';
+import type { Instant, StatsEventName } from '@weather-prep/core';
+import * as v from 'valibot';
+
+import type { RootState } from '../index';
+import { statsDeletionQueued } from '../outbox/slice';
+import { intactEntries, persisted } from '../persisted';
+
+const instantSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1e14));
+
+const schema = v.object({
+  consent: v.boolean(),
+  consentChangedAt: v.nullable(instantSchema),
+  /** Empty unless there is consent. */
+  events: intactEntries(
+    v.object({
+      serial: v.number(),
+      name: v.picklist(STATS_EVENTS),
+      at: instantSchema,
+    }),
+    MOST_EVENTS_IN_BATCH
+  ),
+  lastSerial: v.number(),
+});
+
+const initialState: v.InferOutput<typeof schema> = {
+  consent: false,
+  consentChangedAt: null,
+  events: [],
+  lastSerial: 0,
+};
+
+type Timed<Payload> = PayloadAction<Payload, string, { at: Instant }>;
+const timed = <Payload>(payload: Payload): Omit<Timed<Payload>, 'type'> => ({
+  payload,
+  meta: { at: Date.now() },
+});
+
+const slice = createSlice({
+  name: 'stats',
+  initialState,
+  reducers: {
+    consentChanged: {
+      prepare: timed<boolean>,
+      reducer: (state, { payload, meta }: Timed<boolean>) => {
+        state.consent = payload;
+        state.consentChangedAt = meta.at;
+        state.events = [];
+      },
+    },
+    /** Does nothing without consent. A full buffer drops its oldest event. */
+    recordEvent: {
+      prepare: timed<StatsEventName>,
+      reducer: (state, { payload: name, meta }: Timed<StatsEventName>) => {
+        if (!state.consent) return;
+        state.lastSerial += 1;
+        state.events.push({ serial: state.lastSerial, name, at: meta.at });
+        state.events = state.events.slice(-MOST_EVENTS_IN_BATCH);
+      },
+    },
+    eventsSent: (state, { payload: upTo }: PayloadAction<number>) => {
+      state.events = state.events.filter(({ serial }) => serial > upTo);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(statsDeletionQueued, (state) => {
+      state.events = [];
+    }),
+});
+
+export const persistedStats = persisted(slice, schema);
+export const { consentChanged, recordEvent, eventsSent } = slice.actions;
+
+export const selectStatsConsent = (state: RootState): boolean =>
+  state.stats.consent;
