@@ -1,7 +1,7 @@
 import { districtCodeOf, levelOf } from '../../core/src/regions/codes.ts';
 import { PROVINCES } from '../../core/src/regions/provinces.ts';
 import { currentCodeOf } from '../../core/src/regions/renumbering.ts';
-import { DISTRICT_ZONES } from '../../core/src/regions/zones/districts.ts';
+import { districtZones } from '../../core/src/regions/zones/districts.ts';
 import { zonesOf } from '../../core/src/regions/zones/zones.ts';
 import type { SourceRow } from './buildTable.ts';
 import { cellOf } from './grid.ts';
@@ -34,9 +34,7 @@ function faultOf(record: GridRecord): string | null {
 }
 
 function checkComplete(codes: Set<string>): void {
-  const districts = DISTRICT_ZONES.flatMap(([list]) => list.split(' ')).map(
-    districtCodeOf
-  );
+  const districts = [...districtZones().keys()].map(districtCodeOf);
   const inhabited = new Set(
     [...codes]
       .filter((code) => levelOf(code) === 'neighbourhood')

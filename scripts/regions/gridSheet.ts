@@ -26,8 +26,8 @@ const numberSchema = (
 ): v.GenericSchema<string, number> =>
   v.pipe(
     v.string(),
-    v.decimal(message),
     v.transform(Number),
+    v.number(message),
     v.minValue(min, message),
     v.maxValue(max, message)
   );
@@ -117,7 +117,7 @@ export function gridRecordsOf(sheets: Sheet[]): GridRecord[] {
     }
     if (cells.slice(header.length).some(Boolean)) {
       throw new Error(
-        `row ${rowNumber} has more cells than the header. Numbers must have a decimal point, not a comma`
+        `row ${rowNumber} has more cells than the header. Look for a separator inside a cell, such as a comma in place of a decimal point`
       );
     }
     const result = v.safeParse(recordSchema, texts, { abortEarly: true });
@@ -125,7 +125,7 @@ export function gridRecordsOf(sheets: Sheet[]): GridRecord[] {
     const [issue] = result.issues;
     const field = v.getDotPath(issue) as Field;
     throw new Error(
-      `row ${rowNumber}: ${HEADINGS[field]} is "${texts[field]}", but ${issue.message}`
+      `row ${rowNumber}: ${HEADINGS[field]} is ${JSON.stringify(texts[field])}, but ${issue.message}`
     );
   });
 }

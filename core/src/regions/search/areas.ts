@@ -7,10 +7,10 @@ import { SYNONYM_SEPARATOR } from './pattern.ts';
 /** A province or district, with every name it goes by on one line. */
 export interface Area {
   row: number;
-  /** The row after its last descendant. */
-  endRow: number;
   isProvince: boolean;
   synonyms: string;
+  /** Its synonyms and those of its province. */
+  path: string;
 }
 
 function synonymsOf(code: string, name: string, lang: Language): string[] {
@@ -25,31 +25,23 @@ function synonymsOf(code: string, name: string, lang: Language): string[] {
 }
 
 export function areasOf(rows: RegionRows, lang: Language): Area[] {
-  const { codes } = rows.table;
   const names = rows.names(lang);
   const areas: Area[] = [];
-  let province: Area | undefined;
-  let latest: Area | undefined;
-  codes.forEach((code, row) => {
+  let province = '';
+  rows.table.codes.forEach((code, row) => {
     if (code % 1e5 !== 0) return;
     const isProvince = code % 1e8 === 0;
-    if (latest && !latest.isProvince) latest.endRow = row;
-    if (province && isProvince) province.endRow = row;
-    latest = {
-      row,
-      endRow: codes.length,
-      isProvince,
-      synonyms: synonymsOf(String(code), cellAt(names, row), lang).join(
-        SYNONYM_SEPARATOR
-      ),
-    };
-    if (isProvince) province = latest;
-    areas.push(latest);
+    const synonyms = synonymsOf(String(code), cellAt(names, row), lang).join(
+      SYNONYM_SEPARATOR
+    );
+    if (isProvince) province = synonyms;
+    const path = province + SYNONYM_SEPARATOR + synonyms;
+    areas.push({ row, isProvince, synonyms, path });
   });
   return areas;
 }
 
-/** Each synonym as `wordsOf` would spell it, with and without its unit. */
+/** Each synonym as a query spells it, with and without its unit. */
 export function spellingsOf(areas: Area[]): Set<string> {
   const line = areas
     .map((area) => area.synonyms)

@@ -31,25 +31,37 @@ export function letterPattern(letter: string): string {
   return initial < 0 ? letter : syllableRange(initial, 0, VOWELS.length - 1);
 }
 
-/**
- * What the last letter may still become, each as a run of letter patterns.
- * 고 may grow into 광, and the ㄱ of 촉 may move on to make 초구.
- */
-export function completionsOf(letter: string): string[][] {
-  if (!/[가-힣]/.test(letter)) return [[letterPattern(letter)]];
+function partsOf(
+  letter: string
+): Record<'initial' | 'vowel' | 'final', number> | null {
+  if (!/[가-힣]/.test(letter)) return null;
   const offset = letter.charCodeAt(0) - FIRST_SYLLABLE;
-  const final = offset % FINALS.length;
-  const vowel = Math.floor(offset / FINALS.length) % VOWELS.length;
-  const initial = Math.floor(offset / FINALS.length / VOWELS.length);
-  if (final === 0) {
-    const longer = LONGER_VOWELS[VOWELS.charAt(vowel)] ?? 0;
-    return [[syllableRange(initial, vowel, vowel + longer)]];
-  }
-  const [moving = '', staying = ' '] = [
-    ...splitClusters(FINALS.charAt(final)),
+  return {
+    initial: Math.floor(offset / FINALS.length / VOWELS.length),
+    vowel: Math.floor(offset / FINALS.length) % VOWELS.length,
+    final: offset % FINALS.length,
+  };
+}
+
+/** A typed consonant first lands under the syllable before it: 서촉 may be 서초ㄱ. */
+export function detachLastConsonant(text: string): string {
+  const parts = partsOf(text.slice(-1));
+  if (!parts || parts.final === 0) return text;
+  const [moving, staying = ' '] = [
+    ...splitClusters(FINALS.charAt(parts.final)),
   ].reverse();
-  return [
-    [letter],
-    [syllable(initial, vowel, FINALS.indexOf(staying)), letterPattern(moving)],
-  ];
+  const shorter = syllable(parts.initial, parts.vowel, FINALS.indexOf(staying));
+  return text.slice(0, -1) + shorter + moving;
+}
+
+/** What the last letter may still become (고 may grow into 광), each as a run of patterns. */
+export function completionsOf(letter: string): string[][] {
+  const parts = partsOf(letter);
+  if (!parts) return [[letterPattern(letter)]];
+  const { initial, vowel, final } = parts;
+  if (final > 0) {
+    return [[letter], [...detachLastConsonant(letter)].map(letterPattern)];
+  }
+  const longer = LONGER_VOWELS[VOWELS.charAt(vowel)] ?? 0;
+  return [[syllableRange(initial, vowel, vowel + longer)]];
 }

@@ -25,6 +25,9 @@ export interface NamePattern {
   anywhere: RegExp;
 }
 
+export const languageOf = (text: string): Language =>
+  /[ㄱ-힣]/.test(text) ? 'ko' : 'en';
+
 function finishedPatterns(letters: string[]): string[] {
   return letters.map((letter, index) => {
     const next = letters[index + 1] ?? '';
@@ -37,7 +40,7 @@ function finishedPatterns(letters: string[]): string[] {
 
 /** `name` holds only lower-case letters, digits and Hangul. */
 export function patternFor(name: string): NamePattern {
-  const lang = /[ㄱ-힣]/.test(name) ? 'ko' : 'en';
+  const lang = languageOf(name);
   const parts = finishedPatterns([...name]);
   const finished = parts.join(GAP);
   const endings = completionsOf(name.slice(-1)).map((run) => run.join(GAP));

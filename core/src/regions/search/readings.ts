@@ -1,4 +1,4 @@
-import { splitClusters } from './hangul.ts';
+import { detachLastConsonant, splitClusters } from './hangul.ts';
 
 /** One way to take a query: a name, and the provinces or districts it lies in. */
 export interface Reading {
@@ -10,26 +10,21 @@ export interface Reading {
 const MAX_QUERY_LENGTH = 100;
 const MAX_WORDS = 6;
 
-const CONTINUES_WORD = /^(?:\d|(?:si|gun|gu|do|dong|eup|myeon|ga)$)/;
+const SPACE_BEFORE_UNIT =
+  /\s+(?=(?:si|gun|gu|do|dong|eup|myeon|ga)(?:[\s,]|$))/g;
 
 /** Other marks are dropped, such as the dot that a 천지인 keyboard shows mid-vowel. */
-export function wordsOf(query: string): string[] {
-  if (query.length > MAX_QUERY_LENGTH) return [];
-  const pieces = splitClusters(query.normalize('NFC').toLowerCase())
+function wordsOf(text: string): string[] {
+  const words = splitClusters(text)
     .replace(/[^\s,\da-zㄱ-ㅣ가-힣]/g, '')
+    .replace(/[\s,]+(?=\d)/g, '')
     .split(/[\s,]+/)
     .filter(Boolean);
-  const words: string[] = [];
-  for (const piece of pieces) {
-    words.push(
-      CONTINUES_WORD.test(piece) ? (words.pop() ?? '') + piece : piece
-    );
-  }
   return words.length > MAX_WORDS ? [] : words;
 }
 
 /** The name comes last as in "서울 중구", or first as in "Jung-gu, Seoul". */
-export function spacedReadings(words: string[]): Reading[] {
+function spacedReadings(words: string[]): Reading[] {
   const nameLast = words.map((_, index) => ({
     name: words.slice(index).join(''),
     within: words.slice(0, index),
@@ -39,7 +34,7 @@ export function spacedReadings(words: string[]): Reading[] {
 }
 
 /** For "서울중구": each way to take whole area names off the front, longest first. */
-export function unspacedReadings(
+function unspacedReadings(
   text: string,
   isAreaName: (text: string) => boolean,
   within: string[] = []
@@ -57,4 +52,27 @@ export function unspacedReadings(
     );
   }
   return readings;
+}
+
+/** Groups of readings, each worth trying only if those before it found nothing. */
+export function* readingsOf(
+  query: string,
+  isAreaName: (text: string) => boolean
+): Generator<Reading[]> {
+  if (query.length > MAX_QUERY_LENGTH) return;
+  const text = query.normalize('NFC').toLowerCase();
+  const unitsJoined = text.replace(SPACE_BEFORE_UNIT, '');
+  const words = wordsOf(unitsJoined);
+  yield spacedReadings(words);
+  // A final "do" may instead be the start of Dobong-gu.
+  if (unitsJoined !== text) yield spacedReadings(wordsOf(text));
+  const unspaced = words.join('');
+  yield unspacedReadings(unspaced, isAreaName);
+  // In 강남굿, the name after 강남구 is still under its last syllable.
+  const detached = detachLastConsonant(unspaced);
+  if (detached !== unspaced) yield unspacedReadings(detached, isAreaName);
+  // A table without 역삼1동 still knows 역삼동.
+  if (/\d/.test(unspaced)) {
+    yield spacedReadings(wordsOf(words.join(' ').replace(/\d/g, '')));
+  }
 }

@@ -2,13 +2,8 @@ import type { Language } from '../../model/fields.ts';
 import type { RegionMatch } from '../../model/region.ts';
 import { cellAt, type RegionRows } from '../rows.ts';
 import { areasOf, spellingsOf, type Area } from './areas.ts';
-import { patternFor, type NamePattern } from './pattern.ts';
-import {
-  spacedReadings,
-  unspacedReadings,
-  wordsOf,
-  type Reading,
-} from './readings.ts';
+import { languageOf, patternFor, type NamePattern } from './pattern.ts';
+import { readingsOf, type Reading } from './readings.ts';
 
 /** Enough for every 중앙동, the most repeated name. */
 export const MAX_MATCHES = 60;
@@ -39,69 +34,66 @@ function closeness(
 export class RegionSearch {
   private readonly rows: RegionRows;
   private readonly indexes: Partial<Record<Language, Index>> = {};
+  private lineRows: number[] | undefined;
 
   constructor(rows: RegionRows) {
     this.rows = rows;
   }
 
-  /** Best first. Looser ways to read the query are tried only while nothing is found. */
   find(query: string): RegionMatch[] {
-    const words = wordsOf(query);
-    if (words.length === 0) return [];
-    let lines = this.linesFor(spacedReadings(words));
-    if (lines.length === 0) {
-      lines = this.linesFor(this.unspaced(words.join('')));
+    for (const readings of readingsOf(query, (text) => this.isAreaName(text))) {
+      const lines = readings.flatMap((reading) => this.rankedLines(reading));
+      if (lines.length > 0) return this.matchesAt(lines);
     }
-    if (lines.length === 0 && /\D\d/.test(words.join(''))) {
-      // A table without 역삼1동 still knows 역삼동.
-      const unnumbered = words.join(' ').replace(/\d+/g, '');
-      lines = this.linesFor(spacedReadings(wordsOf(unnumbered)));
-    }
-    return this.matchesAt(lines);
+    return [];
   }
 
   private index(lang: Language): Index {
     const known = this.indexes[lang];
     if (known) return known;
     const areas = areasOf(this.rows, lang);
-    const lines = [...this.rows.names(lang)];
+    const lines = this.rows.names(lang).slice();
     for (const area of areas) lines[area.row] = area.synonyms;
     const areaAt = new Map(areas.map((area) => [area.row, area]));
     return (this.indexes[lang] = { areas, areaAt, lines });
   }
 
-  private unspaced(text: string): Reading[] {
-    const index = this.index(patternFor(text).lang);
-    const spellings = (index.spellings ??= spellingsOf(index.areas));
-    return unspacedReadings(text, (area) => spellings.has(area));
+  private isAreaName(text: string): boolean {
+    const index = this.index(languageOf(text));
+    return (index.spellings ??= spellingsOf(index.areas)).has(text);
   }
 
-  private linesFor(readings: Reading[]): number[] {
-    return readings.flatMap((reading) => this.rankedLines(reading));
-  }
-
-  private areasNamed(word: string): Area[] {
-    const { lang, unfinished } = patternFor(word);
-    return this.index(lang).areas.filter((area) =>
-      unfinished.test(area.synonyms)
-    );
+  /** Marks the rows that lie in an area matching every word. Null when there are none. */
+  private rowsWithin(words: string[]): Uint8Array | null {
+    let inside: number[] | undefined;
+    let areas: Area[] = [];
+    for (const word of words) {
+      const { lang, unfinished } = patternFor(word);
+      areas = this.index(lang).areas;
+      inside = (inside ?? [...areas.keys()]).filter((position) =>
+        unfinished.test(cellAt(areas, position).path)
+      );
+      if (inside.length === 0) return null;
+    }
+    const marks = new Uint8Array(this.rows.table.codes.length);
+    for (const position of inside ?? []) {
+      marks.fill(1, cellAt(areas, position).row, areas[position + 1]?.row);
+    }
+    return marks;
   }
 
   private rankedLines({ name, within }: Reading): number[] {
-    const scopes = within.map((word) => this.areasNamed(word));
-    if (scopes.some((areas) => areas.length === 0)) return [];
+    const marks = within.length > 0 ? this.rowsWithin(within) : undefined;
+    if (marks === null) return [];
     const pattern = patternFor(name);
     const { anywhere } = pattern;
     const { lines, areaAt } = this.index(pattern.lang);
+    const rowOfLine = this.rowOfLine();
     const byRank: number[][] = [];
     for (let line = 0; line < lines.length; line++) {
+      const row = rowOfLine[line] as number;
       const text = lines[line] as string;
-      if (!anywhere.test(text)) continue;
-      const row = this.rowOf(line);
-      const isInScope = scopes.every((areas) =>
-        areas.some((area) => area.row <= row && row < area.endRow)
-      );
-      if (!isInScope) continue;
+      if ((marks && !marks[row]) || !anywhere.test(text)) continue;
       const area = areaAt.get(line);
       const kind = area
         ? KINDS[area.isProvince ? 'province' : 'district']
@@ -112,16 +104,16 @@ export class RegionSearch {
     return byRank.flat();
   }
 
-  private rowOf(line: number): number {
+  private rowOfLine(): number[] {
     const { codes, aliasRows } = this.rows.table;
-    return line < codes.length ? line : cellAt(aliasRows, line - codes.length);
+    return (this.lineRows ??= codes.map((_, row) => row).concat(aliasRows));
   }
 
   private matchesAt(lines: number[]): RegionMatch[] {
     const matches = new Map<number, RegionMatch>();
     for (const line of lines) {
       if (matches.size === MAX_MATCHES) break;
-      const row = this.rowOf(line);
+      const row = cellAt(this.rowOfLine(), line);
       if (matches.has(row)) continue;
       matches.set(row, {
         region: this.rows.at(row),

@@ -199,3 +199,14 @@ export const DISTRICT_ZONES: readonly DistrictZones[] = [
   ['52790', '21F10601', 'L1060100'], // 고창군
   ['52800', '21F10602', 'L1061510 L1061520'], // 부안군
 ];
+
+let byDistrict: Map<string, DistrictZones> | undefined;
+
+export function districtZones(): ReadonlyMap<string, DistrictZones> {
+  if (byDistrict) return byDistrict;
+  byDistrict = new Map();
+  for (const zones of DISTRICT_ZONES) {
+    for (const district of zones[0].split(' ')) byDistrict.set(district, zones);
+  }
+  return byDistrict;
+}

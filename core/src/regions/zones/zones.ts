@@ -1,7 +1,7 @@
 import type { Region } from '../../model/region.ts';
 import { levelOf, provinceCodeOf } from '../codes.ts';
 import { isInGwangju, PROVINCES, type Province } from '../provinces.ts';
-import { DISTRICT_ZONES } from './districts.ts';
+import { DISTRICT_ZONES, districtZones } from './districts.ts';
 import { OWN_TEMP_ZONES, WARNING_SPLITS } from './neighbourhoods.ts';
 import { withAncestors } from './warningTree.ts';
 
@@ -53,7 +53,7 @@ export function zonesOf(code: string, name: string): Zones | null {
   if (!province) return null;
   const level = levelOf(code);
   const district = (level === 'province' ? province.seat : code).slice(0, 5);
-  const zones = DISTRICT_ZONES.find(([codes]) => codes.includes(district));
+  const zones = districtZones().get(district);
   if (!zones) return null;
 
   let [, midTempZone, areas] = zones;

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { computeDestinationPoint, findNearest, getDistance } from 'geolib';
+import { base, withNeighbourhoods } from './support/regionAtlases.ts';
+
+test('a fix becomes the nearest row of the finest level', () => {
+  const fix = { lat: 37.501, lon: 127.036 };
+  assert.equal(base.nearestRegion(fix).name, '강남구');
+  assert.equal(withNeighbourhoods.nearestRegion(fix).name, '역삼1동');
+});
+
+test('neighbourhoods that share a point go to the lower code', () => {
+  assert.equal(
+    withNeighbourhoods.nearestRegion({ lat: 36.9, lon: 126.6 }).name,
+    '당진1동'
+  );
+});
+
+test('a fix abroad, or one that is no position, has no region', () => {
+  const fixes = [
+    [35.68, 139.69],
+    [0, 0],
+    [90, 0],
+    [-90, 180],
+    [127.03, 37.5],
+    [NaN, 127],
+    [37.5, Infinity],
+  ];
+  for (const [lat, lon] of fixes) {
+    assert.equal(base.nearestRegion({ lat, lon }), null, `${lat}, ${lon}`);
+  }
+});
+
+test('Korea ends 50 km from the last region', () => {
+  const seogwipo = base.findRegion('5013000000');
+  const southBy = (metres) => {
+    const { latitude, longitude } = computeDestinationPoint(
+      seogwipo,
+      metres,
+      180
+    );
+    return base.nearestRegion({ lat: latitude, lon: longitude });
+  };
+  assert.equal(southBy(49_900), seogwipo);
+  assert.equal(southBy(50_100), null);
+});
+
+test('the answer is that of geolib over every row', () => {
+  const districts = base
+    .allRegions()
+    .filter(({ level }) => level === 'district');
+  const degrees = (min, max) =>
+    fc.integer({ min: min * 1e5, max: max * 1e5 }).map((units) => units / 1e5);
+  fc.assert(
+    fc.property(
+      fc.record({ lat: degrees(32, 39), lon: degrees(125, 131) }),
+      (fix) => {
+        const nearest = findNearest(fix, districts);
+        assert.equal(
+          base.nearestRegion(fix),
+          getDistance(fix, nearest) <= 50_000 ? nearest : null
+        );
+      }
+    ),
+    { seed: 56, numRuns: 1000 }
+  );
+});
