@@ -1,22 +1,11 @@
-import { createLogger } from './log.ts';
-import { startServer } from './server.ts';
-import { readSettings, SettingsError } from './settings.ts';
-
-const serve = async (): Promise<void> => {
-  const settings = readSettings(process.env);
-  const logger = createLogger(settings);
-  const server = await startServer({ settings, now: Date.now, logger });
-  await new Promise((resolve) => {
-    process.on('SIGTERM', resolve).on('SIGINT', resolve);
-    logger.info({ url: server.url }, 'Ready');
-  });
-  await server.close();
-  logger.info('Stopped');
-};
+import { serve } from './serve.ts';
 
 try {
-  await serve();
+  await serve(Date.now);
 } catch (error) {
-  console.error(error instanceof SettingsError ? error.message : error);
+  // The message alone: an error's other fields can hold the database's URL.
+  console.error(
+    error instanceof Error && error.message ? error.message : error
+  );
   process.exitCode = 1;
 }

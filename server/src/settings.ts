@@ -91,8 +91,6 @@ export interface Settings {
   sampleWeather: boolean;
 }
 
-export class SettingsError extends Error {}
-
 /** Reports every wrong setting at once, and never repeats a value, which may be a secret. */
 export const readSettings = (
   environment: Record<string, string | undefined>
@@ -104,7 +102,7 @@ export const readSettings = (
     abortPipeEarly: true,
   });
   if (!result.success) {
-    throw new SettingsError(
+    throw new Error(
       result.issues
         .map((issue) => `${v.getDotPath(issue)} ${issue.message}`)
         .join('\n')

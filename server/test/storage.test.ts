@@ -1,0 +1,177 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { DAY, HOUR, koreaIso } from '@weather-prep/core';
+
+import { seedInstalls } from '../../scripts/server/seedInstalls.ts';
+import { inboxAfter } from '../src/alerts/cursor.ts';
+import { chose, FAN_OUT_PAGE, fanOut } from '../src/storage/fanOut.ts';
+import { alertsOf } from '../src/storage/inbox.ts';
+import { deleteInstall, savePrefs } from '../src/storage/installs.ts';
+import { migrate, MIGRATIONS } from '../src/storage/migrate.ts';
+import { purgeInstallData } from '../src/storage/purge.ts';
+import { saveEvents, STATS_LIFETIME } from '../src/storage/stats.ts';
+import {
+  claimVisits,
+  finishVisit,
+  requestVisit,
+  VISIT_LEASE,
+} from '../src/storage/visits.ts';
+import { ENGINES, testDatabase } from './support/databases.ts';
+import { at, dump, GANGNAM, prefs } from './support/rig.ts';
+
+const NOW = at('07:00');
+const RAIN = prefs({ rainNow: true, pushToken: 'token' });
+
+const deliver = (db, alertId, changes) =>
+  fanOut(
+    { db, now: () => NOW, pushes: true },
+    {
+      alertId,
+      kind: 'rainNow',
+      regionCode: GANGNAM,
+      audience: chose('rainNow'),
+      expiresAt: NOW + HOUR,
+      keepUntil: NOW + DAY,
+      compose: async () => (language) => ({ title: language, body: '' }),
+      ...changes,
+    }
+  );
+const rowsOf = (db, table) => db.selectFrom(table).selectAll().execute();
+
+for (const engine of ENGINES) {
+  describe(`storage on ${engine}`, () => {
+    test('a later migration keeps the data, a failed one leaves no trace, and an older server is refused', async (t) => {
+      const db = await testDatabase(t, engine);
+      await savePrefs(db, randomUUID(), RAIN, NOW);
+      const up = (tx) =>
+        tx.schema.alterTable('installs').addColumn('extra', 'text').execute();
+      const failing = (tx) => up(tx).then(() => Promise.reject(Error('cut')));
+
+      await assert.rejects(
+        migrate(db, { ...MIGRATIONS, 999: { up: failing } }),
+        /cut/
+      );
+      await migrate(db, { ...MIGRATIONS, 999: { up } });
+      const [install] = await rowsOf(db, 'installs');
+      assert.deepEqual([install.push_token, install.extra], ['token', null]);
+      await assert.rejects(migrate(db), /999 is missing/);
+    });
+
+    test('fan-outs that overlap each other and deletions reach each install once, in its language', async (t) => {
+      const db = await testDatabase(t, engine);
+      await seedInstalls(db, 2 * FAN_OUT_PAGE + 50, (index) => ({
+        ...RAIN,
+        rainNow: index % 100 > 0,
+        locale: index % 3 ? 'ko' : 'en',
+      }));
+      const leaving = (await rowsOf(db, 'installs')).slice(0, 30);
+      await Promise.all([
+        deliver(db, 'rain:1'),
+        deliver(db, 'rain:1'),
+        ...leaving.map((row) => deleteInstall(db, row.install_id)),
+      ]);
+
+      const rows = await db
+        .selectFrom('installs')
+        .leftJoin('inbox', 'inbox.install_id', 'installs.install_id')
+        .leftJoin('messages', 'messages.message_id', 'inbox.message_id')
+        .select(['locale', 'rain_now', 'title'])
+        .execute();
+      assert.equal(rows.length, 2 * FAN_OUT_PAGE + 20);
+      for (const { locale, rain_now, title } of rows) {
+        assert.equal(title, rain_now ? locale : null);
+      }
+      assert.equal(
+        (await rowsOf(db, 'pushes')).length,
+        (await rowsOf(db, 'inbox')).length
+      );
+      assert.equal(await deliver(db, 'rain:1', { compose: assert.fail }), 0);
+    });
+
+    test('a visit is leased to one claimant at a time, and a change during it is never lost', async (t) => {
+      const db = await testDatabase(t, engine);
+      const steps = fc.array(
+        fc.constantFrom('change', 'claim', 'finish', 'end', 'crash'),
+        { maxLength: 12 }
+      );
+      const run = async (script) => {
+        await db.deleteFrom('region_visits').execute();
+        let [now, held, isOwed, changedSince] = [NOW, null, false, false];
+        for (const step of [...script, 'crash', 'claim']) {
+          if (step === 'change') {
+            await requestVisit(db, GANGNAM, now);
+            isOwed = changedSince = true;
+          } else if (step === 'claim') {
+            const claims = await Promise.all(
+              [1, 2].map(() => claimVisits(db, now, 5))
+            );
+            assert.equal(claims.flat().length, Number(isOwed && !held));
+            if (!held) [held, changedSince] = [claims.flat()[0], false];
+          } else if (step === 'crash') {
+            [now, held] = [now + VISIT_LEASE, null];
+          } else if (held) {
+            await finishVisit(db, held, step === 'end' ? null : NOW + DAY);
+            [held, isOwed] = [null, changedSince];
+          }
+        }
+      };
+      await fc.assert(fc.asyncProperty(steps, run), { seed: 3, numRuns: 60 });
+    });
+
+    test('alerts and statistics are purged at the end of their lifetime, and not before', async (t) => {
+      const db = await testDatabase(t, engine);
+      const installId = randomUUID();
+      const events = [{ name: 'app_opened', at: koreaIso(NOW) }];
+      await savePrefs(db, installId, RAIN, NOW);
+      for (let index = 0; index < 25; index += 1) {
+        await deliver(db, `rain:${index}`);
+        await saveEvents(db, { installId, events }, NOW + index * HOUR);
+      }
+      const tablesLeftAt = async (now) => {
+        await purgeInstallData(db, now);
+        return [
+          ...new Set((await dump(db)).map((row) => row.split(' ')[0])),
+        ].sort();
+      };
+
+      assert.equal((await tablesLeftAt(NOW + DAY - 1)).length, 6);
+      const lasting = ['installs', 'region_visits'];
+      assert.deepEqual(await tablesLeftAt(NOW + DAY), [
+        ...lasting,
+        'stats_events',
+      ]);
+      await tablesLeftAt(NOW + STATS_LIFETIME + 10 * HOUR);
+      assert.equal((await rowsOf(db, 'stats_events')).length, 14);
+      assert.deepEqual(await tablesLeftAt(NOW + STATS_LIFETIME + DAY), lasting);
+    });
+  });
+}
+
+test(
+  'on PostgreSQL, an alert that commits after a later one is not skipped',
+  { skip: !ENGINES.includes('PostgreSQL') && 'needs .ci/postgres' },
+  async (t) => {
+    const db = await testDatabase(t, 'PostgreSQL');
+    const installId = randomUUID();
+    await savePrefs(db, installId, RAIN, NOW);
+    const read = async (cursor) =>
+      inboxAfter(await alertsOf(db, installId), cursor, NOW);
+
+    const first = await db.transaction().execute(async (tx) => {
+      // The fan-out's own transaction joins this one, which commits last.
+      tx.transaction = () => ({ execute: (work) => work(tx) });
+      await deliver(tx, 'rain:slow');
+      await deliver(db, 'rain:quick');
+      return read('');
+    });
+    const second = await read(first.cursor);
+    assert.deepEqual(
+      [first, second].map(({ alerts }) => alerts.map(({ id }) => id)),
+      [['rain:quick'], ['rain:slow']]
+    );
+  }
+);
