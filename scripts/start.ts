@@ -110,6 +110,8 @@ const stopRequested = new Promise<void>((resolve) => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => {
       isStopping = true;
+      // Left unset, Vite reports a requested stop as a failure.
+      process.exitCode ??= 0;
       resolve();
     });
   }

@@ -1,4 +1,4 @@
-import { parseKorea } from '@weather-prep/core';
+import { DAY, parseKorea } from '@weather-prep/core';
 import type { Instant } from '@weather-prep/core';
 import type { BrowserContext } from 'playwright-core';
 
@@ -31,10 +31,11 @@ export const createClock = (start: Time) => {
 
   /** Forwards, the page's timers that fall due fire once, as on a phone that wakes. */
   const moveTo = async (time: Time) => {
-    const ahead = korea(time) - now();
+    // Playwright's timers stall after a reload once they have run ahead by 2^31 ms.
+    const jump = Math.min(Math.max(korea(time) - now(), 0), DAY);
     set(time);
-    if (ahead > 0) await context.clock.fastForward(ahead);
-    else await context.clock.setSystemTime(now());
+    await context.clock.setSystemTime(now() - jump);
+    await context.clock.fastForward(jump);
   };
 
   return {
