@@ -16,7 +16,7 @@ export function cellAt<T>(column: readonly T[], row: number): T {
 export class RegionRows {
   readonly table: RegionTable;
   private readonly nameColumns: Partial<Record<Language, string[]>> = {};
-  private readonly regions = new Map<number, Region>();
+  private readonly regions = new Map<string, Region>();
 
   constructor(table: RegionTable) {
     this.table = table;
@@ -35,20 +35,22 @@ export class RegionRows {
   }
 
   withCode(code: string): Region | undefined {
-    const row = this.table.codes.indexOf(Number(code));
-    const region = row < 0 ? undefined : this.at(row);
-    return region?.code === code ? region : undefined;
+    if (!this.regions.has(code)) {
+      const row = this.table.codes.indexOf(Number(code));
+      if (row >= 0) this.at(row);
+    }
+    return this.regions.get(code);
   }
 
   at(row: number): Region {
-    const region = this.regions.get(row) ?? this.read(row);
-    this.regions.set(row, region);
+    const code = String(cellAt(this.table.codes, row));
+    const region = this.regions.get(code) ?? this.read(row, code);
+    this.regions.set(code, region);
     return region;
   }
 
-  private read(row: number): Region {
-    const { codes, lats, lons, gridXs, gridYs } = this.table;
-    const code = String(cellAt(codes, row));
+  private read(row: number, code: string): Region {
+    const { lats, lons, gridXs, gridYs } = this.table;
     const { ko: name, en: nameEn } = this.namesAt(row);
     const zones = zonesOf(code, name);
     if (!zones) {
