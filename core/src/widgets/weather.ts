@@ -45,6 +45,7 @@ const noteOn = (lang: Language, verdicts: ItemVerdict[]): string | null => {
       ? null
       : t('widgets:nothingNeeded');
   }
+  if (untold.length === verdicts.length) return t('widgets:cantTellAny');
   return t(
     untold.length > MOST_NAMED ? 'widgets:cantTellMany' : 'widgets:cantTell',
     {
@@ -81,10 +82,15 @@ export const widgetWeather = (
     nextHour: {
       symbol: symbolOf(next?.sky, nextAt),
       time: koreaClock(nextAt),
-      outlook: t('widgets:outlook', {
-        temperature: formatTemp(next?.tempC),
-        chance: formatMeasure(lang, 'percent', next?.popPct),
-      }),
+      outlook: t(
+        (next?.tempC ?? next?.popPct) == null
+          ? 'widgets:noOutlook'
+          : 'widgets:outlook',
+        {
+          temperature: formatTemp(next?.tempC),
+          chance: formatMeasure(lang, 'percent', next?.popPct),
+        }
+      ),
     },
   };
 };

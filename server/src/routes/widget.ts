@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import * as v from 'valibot';
 
 import {
+  type Instant,
   koreaIso,
   type Language,
   LANGUAGES,
@@ -15,8 +16,10 @@ import {
 } from '@weather-prep/core';
 import { placeOf, resolveRegion } from '@weather-prep/core/regions';
 
-import { ForecastUnavailableError } from '../forecast/contract.ts';
-import type { Services } from '../services.ts';
+import {
+  type ForecastService,
+  ForecastUnavailableError,
+} from '../forecast/contract.ts';
 import type { Api } from './api.ts';
 import { Problem } from './problem.ts';
 
@@ -24,7 +27,13 @@ const MOST_REPLIES_KEPT = 2000;
 /** zlib returns a view of its chunk, which would otherwise pin 16 KB for 2. */
 const GZIP_OPTIONS = { chunkSize: 3072 };
 
-export const widgetRoute = (api: Api, { forecast, now }: Services): void => {
+export const widgetRoute = (
+  api: Api,
+  {
+    forecast,
+    now,
+  }: { forecast: Pick<ForecastService, 'bundleFor'>; now: () => Instant }
+): void => {
   // Wording two days of frames costs far more than sending them, so a reply serves its whole minute.
   const gzipped = new LRUCache<string, Buffer>({ max: MOST_REPLIES_KEPT });
 
