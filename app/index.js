@@ -1,4 +1,5 @@
 import { registerAlertHandlers } from '@background/register';
+import { registerWidgetTask } from '@widgets/homeScreen';
 import { AppRegistry } from 'react-native';
 
 import App from './App';
@@ -6,3 +7,4 @@ import { name } from './app.json';
 
 AppRegistry.registerComponent(name, () => App);
 registerAlertHandlers();
+registerWidgetTask();

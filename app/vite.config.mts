@@ -40,6 +40,10 @@ export default defineConfig(({ mode }) => ({
         find: 'react-native-linear-gradient',
         replacement: here('web/LinearGradient.tsx'),
       },
+      {
+        find: /^react-native-android-widget$/,
+        replacement: here('web/widgets/library.ts'),
+      },
       ...Object.entries(aliases).map(([find, folder]) => ({
         find,
         replacement: here(folder),
@@ -57,5 +61,11 @@ export default defineConfig(({ mode }) => ({
       : {},
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
-  build: { chunkSizeWarningLimit: 3000, rolldownOptions: { moduleTypes } },
+  build: {
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: {
+      moduleTypes,
+      input: [here('web/index.html'), here('web/widgets.html')],
+    },
+  },
 }));

@@ -7,6 +7,7 @@ import { useAppSelector } from '@store/hooks';
 import { selectIsOnboarded } from '@store/location';
 import { selectThemeChoice } from '@store/settings';
 import { useLifecycle } from '@store/useLifecycle';
+import { useWidgets } from '@widgets/useWidgets';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
@@ -22,6 +23,7 @@ export const Root = (): ReactElement => {
   useEffect(() => applyColorScheme(choice), [choice]);
   useFollowPhoneLanguage();
   useLifecycle();
+  useWidgets();
 
   return (
     <ThemeProvider scheme={choice === 'system' ? systemScheme : choice}>

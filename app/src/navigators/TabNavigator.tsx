@@ -10,6 +10,7 @@ import WeekScreen from '@screens/WeekScreen';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { pickerOpened, selectIsPickerWanted } from '@store/location';
 import { useScreenStats } from '@store/stats/useScreenStats';
+import { TODAY_LINK } from '@widgets/todayLink';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Linking, StatusBar } from 'react-native';
@@ -19,8 +20,6 @@ import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
-
-const TODAY_LINK = 'weatherprep://today';
 
 export const TabNavigator = (): ReactElement => {
   const dispatch = useAppDispatch();

@@ -1,0 +1,4 @@
+export {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+} from 'react-native-android-widget';
