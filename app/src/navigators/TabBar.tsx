@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 const TAB_ICONS: Record<string, IconName> = {
-  Today: 'bag-checked',
+  Today: 'umbrella-outline',
   Hourly: 'clock-outline',
   Week: 'calendar-week',
   Settings: 'cog-outline',

@@ -10,12 +10,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const HourlyScreen = (): ReactElement => {
-  const { t } = useTranslation('hourly');
+  const { t } = useTranslation();
   const lang = useLanguage();
   const place = useAppSelector(selectPlace);
   const bundle = useAppSelector(selectBundle);
   return (
-    <ScreenFrame title={t('title')} subtitle={place?.name[lang]}>
+    <ScreenFrame title={t('tabs.Hourly')} subtitle={place?.name[lang]}>
       <PullToRefresh testID="hourly">
         {bundle ? <HourlyForecast bundle={bundle} /> : <NoForecast />}
       </PullToRefresh>

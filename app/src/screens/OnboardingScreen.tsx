@@ -1,10 +1,12 @@
 import { SIZES, SKY_GRADIENTS, useTheme } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { PillButton } from '@components/common/PillButton';
+import { ToggleRow } from '@components/common/ToggleRow';
 import { Welcome } from '@components/places/Welcome';
 import { BottomEdge } from '@components/shell/BottomEdge';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { locateMe, pickerRequested, selectIsLocating } from '@store/location';
+import { consentChanged, selectStatsConsent } from '@store/stats';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
@@ -16,6 +18,7 @@ const OnboardingScreen = (): ReactElement => {
   const { t } = useTranslation('places');
   const { scheme, colors } = useTheme();
   const isLocating = useAppSelector(selectIsLocating);
+  const hasConsent = useAppSelector(selectStatsConsent);
 
   return (
     <LinearGradient
@@ -46,6 +49,13 @@ const OnboardingScreen = (): ReactElement => {
                 onPress={() => dispatch(pickerRequested())}
               />
             </View>
+            <ToggleRow
+              testID="onboarding-consent"
+              label={t('onboarding.consent')}
+              hint={t('onboarding.consentHint')}
+              value={hasConsent}
+              onChange={(value) => dispatch(consentChanged(value))}
+            />
           </View>
         </ScrollView>
       </SafeAreaView>

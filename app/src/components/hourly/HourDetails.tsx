@@ -1,4 +1,4 @@
-import { SIZES, useTheme } from '@assets/theme';
+import { SIZES } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { Spoken } from '@components/common/Spoken';
 import { useLanguage } from '@i18n/index';
@@ -19,9 +19,7 @@ export const HourDetails = ({ hour, testID }: Props): ReactElement => {
   const { t } = useTranslation('hourly');
   const lang = useLanguage();
   return (
-    <View
-      testID={testID}
-      style={[styles.details, { backgroundColor: useTheme().colors.screen }]}>
+    <View testID={testID} style={styles.details}>
       {Object.entries(fullFigures(lang, hour)).map(([figure, value]) => {
         const name = t(`figure.${figure}`);
         return (
@@ -43,7 +41,7 @@ export const HourDetails = ({ hour, testID }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  details: { gap: 6, paddingHorizontal: SIZES.margin, paddingVertical: 12 },
+  details: { gap: 6, paddingHorizontal: SIZES.margin, paddingBottom: 12 },
   pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,17 +17,17 @@ import { briefFigures, clockOf, COLUMNS, spokenHour } from './hourWords';
 
 type Column = (typeof COLUMNS)[number];
 
-const FLEX = {
-  time: { flex: 46 },
-  tempC: { flex: 70 },
-  popPct: { flex: 42 },
-  windMs: { flex: 60 },
-  uvIndex: { flex: 40 },
-  airGrade: { flex: 66 },
-};
+const CELLS = {
+  time: { flex: 44 },
+  tempC: { flex: 68, textAlign: 'right' },
+  popPct: { flex: 44, textAlign: 'right' },
+  windMs: { flex: 60, textAlign: 'right' },
+  uvIndex: { flex: 50, textAlign: 'center' },
+  airGrade: { flex: 62, textAlign: 'right' },
+} as const;
 
 /** The columns' width at normal text size, with the margins. */
-const TABLE_WIDTH = 356;
+const TABLE_WIDTH = 360;
 
 /** False when the figures must stack under the hour to stay whole. */
 export const useFitsTable = (): boolean => {
@@ -53,7 +53,7 @@ export const ColumnTitles = (): ReactElement => {
             key={column}
             variant="caption"
             tone="textSoft"
-            style={[FLEX[column], column !== 'time' && styles.figure]}>
+            style={CELLS[column]}>
             {t(`column.${column}`)}
           </AppText>
         ))}
@@ -83,7 +83,7 @@ export const HourRow = memo(({ hour, index }: Props): ReactElement => {
         variant="caption"
         tone={stress ?? 'textSoft'}
         bold={stress !== null}
-        style={fitsTable && [FLEX[column], styles.figure]}>
+        style={fitsTable && CELLS[column]}>
         {fitsTable ? '' : `${t(`column.${column}`)} `}
         {figures[column]}
       </AppText>
@@ -94,7 +94,10 @@ export const HourRow = memo(({ hour, index }: Props): ReactElement => {
     <View
       style={[
         styles.hour,
-        { backgroundColor: colors.card, borderColor: colors.border },
+        {
+          backgroundColor: isOpen ? colors.screen : colors.card,
+          borderColor: colors.border,
+        },
       ]}>
       <Touchable
         testID={`hour-row-${index}`}
@@ -106,14 +109,14 @@ export const HourRow = memo(({ hour, index }: Props): ReactElement => {
           <AppText
             variant={fitsTable ? 'caption' : 'body'}
             bold
-            style={fitsTable ? FLEX.time : styles.fill}>
+            style={fitsTable ? CELLS.time : styles.fill}>
             {index === 0 ? t('now') : clockOf(hour)}
           </AppText>
-          <View style={[styles.line, styles.sky, fitsTable && FLEX.tempC]}>
+          <View style={[styles.line, styles.sky, fitsTable && CELLS.tempC]}>
             <SkySymbol
               sky={hour.sky}
               night={isNight(Date.parse(hour.time))}
-              size={30}
+              size={28}
             />
             <AppText bold>{figures.tempC}</AppText>
           </View>
@@ -141,6 +144,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   sky: { justifyContent: 'space-between', gap: 2 },
-  figure: { textAlign: 'right' },
   stacked: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
 });

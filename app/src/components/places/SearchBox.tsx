@@ -2,11 +2,14 @@ import { FONTS, SIZES, useTheme } from '@assets/theme';
 import { Icon } from '@components/common/Icon';
 import { Touchable } from '@components/common/Touchable';
 import { useTextScale } from '@platform/textScale';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 const LONGEST_QUERY = 60;
+/** With larger text the longer placeholder would be cut. */
+const MOST_SCALE_FOR_HINT = 1.2;
 
 interface Props {
   query: string;
@@ -16,24 +19,30 @@ interface Props {
 export const SearchBox = ({ query, onChange }: Props): ReactElement => {
   const { colors, scheme } = useTheme();
   const { t } = useTranslation('places');
-  const type = {
-    color: colors.text,
-    fontSize: 16 * useTextScale().manualTextScale,
-  };
+  const { textScale, manualTextScale } = useTextScale();
+  const [isFocused, setIsFocused] = useState(false);
+  const type = { color: colors.text, fontSize: 16 * manualTextScale };
   return (
     <View
       style={[
         styles.box,
         { backgroundColor: colors.card, borderColor: colors.outline },
+        isFocused && [styles.focused, { outlineColor: colors.accent }],
       ]}>
       <Icon name="magnify" tone="textSoft" />
       <TextInput
         testID="region-search"
         aria-label={t('picker.search')}
-        placeholder={t('picker.placeholder')}
+        placeholder={t(
+          textScale > MOST_SCALE_FOR_HINT
+            ? 'picker.search'
+            : 'picker.placeholder'
+        )}
         placeholderTextColor={colors.textSoft}
         value={query}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={LONGEST_QUERY}
         maxFontSizeMultiplier={2}
         autoCapitalize="none"
@@ -66,7 +75,11 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     borderWidth: 1,
   },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },
   input: {
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flex: 1,
     minWidth: 0,
     minHeight: SIZES.row,

@@ -1,0 +1,107 @@
+import { screen, within } from '@testing-library/react-native';
+import { HOUR } from '@weather-prep/core';
+
+import { at, bundleAt } from '../../core/test/support/bundles.ts';
+import { json, mockBackend } from './support/backend';
+import {
+  leaveAndReturn,
+  resetPhone,
+  setLanguage,
+  setOnline,
+} from './support/phone';
+import { press, renderApp, storePlace } from './support/renderApp';
+
+beforeEach(async () => {
+  await resetPhone(at('17:20'));
+  await storePlace();
+});
+
+const openHourly = async (weather = {}) => {
+  mockBackend().forecast = () => json(bundleAt(Date.now(), weather));
+  await renderApp();
+  await press('tab-hourly');
+};
+const row = (index: number) => screen.getByTestId(`hour-row-${index}`);
+
+test('24 rows run from the hour in progress, with a divider at midnight', async () => {
+  await openHourly();
+  expect(screen.getAllByTestId(/^hour-row-/)).toHaveLength(24);
+  expect(row(0)).toHaveTextContent(/^Now/);
+  expect(row(7)).toHaveTextContent(/^00:00/);
+  expect(row(23)).toHaveTextContent(/^16:00/);
+  expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+});
+
+test('a row speaks its figures, and opens to show them all', async () => {
+  await openHourly({
+    hours: {
+      19: {
+        sky: 'snow',
+        tempC: -5,
+        feelsC: -11.2,
+        popPct: 70,
+        precipMm: 0.5,
+        windMs: 5,
+        uvIndex: null,
+        airGrade: 3,
+      },
+    },
+  });
+  expect(row(2)).toHaveAccessibleName(
+    '7 pm, Snow, Temperature minus 5 degrees, Chance of rain or snow 70%, Wind 5.0 metres per second, UV index no data, Air quality bad'
+  );
+  expect(row(2)).toBeCollapsed();
+
+  await press('hour-row-2');
+  expect(row(2)).toBeExpanded();
+  const details = within(screen.getByTestId('hour-details-2'));
+  expect(details.getByText('under 1 mm')).toBeOnTheScreen();
+  expect(details.getByLabelText('Feels like, minus 11 degrees')).toBeTruthy();
+
+  await press('hour-row-2');
+  expect(screen.queryByTestId('hour-details-2')).toBeNull();
+});
+
+test('the chart is one sentence to a screen reader, in Korean too', async () => {
+  setLanguage('ko');
+  await openHourly({
+    everyHour: { tempC: 2, feelsC: 2 },
+    hours: { 30: { tempC: -5, feelsC: -11 }, 39: { tempC: 4, feelsC: 3 } },
+  });
+  expect(
+    screen.getByLabelText(
+      '앞으로 24시간 동안 최고 기온은 오후 3시 4도, 최저 기온은 오전 6시 영하 5도이고, 체감 온도는 영하 11도에서 3도 사이예요.'
+    )
+  ).toBeOnTheScreen();
+});
+
+test('just under zero is never "−0°"', async () => {
+  await openHourly({ everyHour: { tempC: -0.4, feelsC: -0.6 } });
+  const chart = screen.getByTestId('hourly-chart');
+  expect(chart).toHaveTextContent(/Now0°−1°/);
+  expect(screen.getByTestId('hourly')).not.toHaveTextContent(/[−-]0°/);
+});
+
+test('an old cache drops past hours, and says how old it is', async () => {
+  await openHourly({ hours: { 31: { tempC: 3 } } });
+  await setOnline(false);
+  await leaveAndReturn(14 * HOUR);
+  expect(row(0)).toHaveTextContent(/^Now3°/);
+  expect(screen.getByTestId('offline-banner')).toHaveTextContent(
+    /Showing data from Mon 12 Oct 17:20, offline/
+  );
+});
+
+test('hours past the cache are dashes, and the chart says why it is empty', async () => {
+  await openHourly();
+  await setOnline(false);
+  await leaveAndReturn(100 * HOUR);
+  expect(row(5)).not.toHaveTextContent(/°|%|good/);
+  expect(screen.getByText(/no temperature forecast/)).toBeOnTheScreen();
+});
+
+test('with nothing cached it offers a retry', async () => {
+  await setOnline(false);
+  await openHourly();
+  expect(screen.getByTestId('retry')).toHaveTextContent(/Can't load weather/);
+});
