@@ -20,13 +20,13 @@ interface Index {
   spellings?: Set<string>;
 }
 
+/** From 0 for the whole name to 3 for a match inside it. */
 function closeness(
   line: string,
   pattern: NamePattern,
   isArea: boolean
 ): number {
-  if (!pattern.unfinished.test(line)) return 3;
-  if (!pattern.start.test(line)) return 2;
+  if (!pattern.start.test(line)) return pattern.unfinished.test(line) ? 2 : 3;
   // By its stem, 안동시 comes before the neighbourhood 안동.
   return (isArea ? pattern.stem : pattern.whole).test(line) ? 0 : 1;
 }
