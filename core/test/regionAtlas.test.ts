@@ -78,6 +78,16 @@ test('the tree runs from provinces through districts to neighbourhoods', () => {
   assert.deepEqual(base.childrenOf('nowhere'), []);
 });
 
+test('a region has children exactly when the tree lists some', () => {
+  for (const { code } of withNeighbourhoods.allRegions()) {
+    assert.equal(
+      withNeighbourhoods.hasChildren(code),
+      withNeighbourhoods.childrenOf(code).length > 0,
+      code
+    );
+  }
+});
+
 test('Sejong has no district level', () => {
   const [town, ...others] = withNeighbourhoods.childrenOf('3600000000');
   assert.deepEqual(others, []);

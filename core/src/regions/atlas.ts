@@ -14,6 +14,7 @@ export interface RegionAtlas {
   allRegions: () => Region[];
   /** The provinces for null. Sejong's children are its neighbourhoods. */
   childrenOf: (code: string | null) => Region[];
+  hasChildren: (code: string) => boolean;
   /** Best first, and empty for an empty query. */
   searchRegions: (query: string) => RegionMatch[];
   /** Null outside Korea. */
@@ -35,18 +36,19 @@ export function createRegionAtlas(table: RegionTable): RegionAtlas {
     );
   }
 
-  function childrenOf(parent: string | null): Region[] {
-    const first = Number(parent ?? 0);
-    const end = parent ? first + 1e8 : Infinity;
-    const children: Region[] = [];
-    table.codes.forEach((value, row) => {
-      if (value <= first || value >= end) return;
-      const code = String(value);
+  function* childRows(parent: string | null): Generator<number> {
+    const { codes } = table;
+    const parentRow = parent === null ? -1 : codes.indexOf(Number(parent));
+    if (parent !== null && parentRow < 0) return;
+    const descendantPrefix = parent?.replace(/(000)?00000$/, '') ?? '';
+    // Rows are sorted by code, so a region's descendants follow it unbroken.
+    for (let row = parentRow + 1; row < codes.length; row++) {
+      const code = String(codes[row]);
+      if (!code.startsWith(descendantPrefix)) break;
       if (code !== SEJONG_DISTRICT && parentCodeOf(code) === parent) {
-        children.push(rows.at(row));
+        yield row;
       }
-    });
-    return children;
+    }
   }
 
   return {
@@ -54,7 +56,8 @@ export function createRegionAtlas(table: RegionTable): RegionAtlas {
     findRegion: (code) => rows.withCode(code),
     resolveRegion,
     allRegions: () => table.codes.map((_, row) => rows.at(row)),
-    childrenOf,
+    childrenOf: (code) => [...childRows(code)].map((row) => rows.at(row)),
+    hasChildren: (code) => !childRows(code).next().done,
     searchRegions: (query) => search.find(query),
     nearestRegion: createNearest(rows),
   };

@@ -13,6 +13,7 @@ export const {
   allRegions,
   childrenOf,
   findRegion,
+  hasChildren,
   nearestRegion,
   regionTableKind,
   resolveRegion,

@@ -1,5 +1,10 @@
 import type { Language, Place, Region, RegionMatch } from '@weather-prep/core';
-import { childrenOf, placeOf, searchRegions } from '@weather-prep/core/regions';
+import {
+  childrenOf,
+  hasChildren,
+  placeOf,
+  searchRegions,
+} from '@weather-prep/core/regions';
 import type { TFunction } from 'i18next';
 
 /** One row of the picker. */
@@ -52,7 +57,7 @@ export const browseEntries = (
     place: placeOf(region),
     title: fullName(lang, region),
     subtitle: '',
-    opens: childrenOf(region.code).length > 0 ? region : undefined,
+    opens: hasChildren(region.code) ? region : undefined,
   }));
   // Provinces keep their customary order, with Seoul first.
   if (!parent) return parts;
