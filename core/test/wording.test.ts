@@ -145,6 +145,16 @@ describe('a card says', () => {
       { everyHour: { airGrade: null } },
       'Air is good: current reading only',
     ],
+    [
+      'mask',
+      { current: { pm10: 267, pm25: 58 } },
+      'Fine dust is very bad: 267 µg/m³',
+    ],
+    [
+      'sunscreen',
+      { everyHour: { uvIndex: 4 } },
+      'UV 10:00–16:00, up to 4 (moderate)',
+    ],
     ['mask', AIR_DOWN, 'Dust data is missing'],
     ['outer', HOT_SWING, 'A thin layer: 11° swing'],
     [

@@ -5,6 +5,7 @@ import { lowest, roundTenths } from '../numbers.ts';
 import { DAY } from '../time.ts';
 import type { Instant } from '../time.ts';
 import { FINDERS } from './findings.ts';
+import { bandOf } from './grades.ts';
 import { ITEMS, RULES } from './thresholds.ts';
 import type { Item, Threshold } from './thresholds.ts';
 import type {
@@ -76,15 +77,22 @@ const isBeyondReach = (
     );
   });
 
+/** Of two bad readings, the worse one is the reason: on a yellow-dust day, PM10. */
+const dustBand = ({ measure, value }: Condition): number =>
+  (measure === 'pm10' || measure === 'pm25') && value !== null
+    ? bandOf(measure, value)
+    : 0;
+
 const judgeItem = (window: DayWindow, item: Item): ItemVerdict => {
   const conditions = RULES[item].flatMap((threshold) => {
     const finding = FINDERS[threshold.measure](window);
     return finding ? conditionOf(threshold, finding) : [];
   });
   const gaps = gapsIn(conditions);
+  const ranked = [...conditions].sort((a, b) => dustBand(b) - dustBand(a));
   const fired =
-    conditions.find(({ level }) => level === 'needed') ??
-    conditions.find(({ level }) => level === 'maybe');
+    ranked.find(({ level }) => level === 'needed') ??
+    ranked.find(({ level }) => level === 'maybe');
   // Every rule has a measure that applies to any window, and it is not the observation.
   const deciding = (fired ??
     gaps[0] ??

@@ -5,7 +5,7 @@ import { gradeOf } from '../rules/grades.ts';
 import type { Scale } from '../rules/grades.ts';
 import { gapsIn, levelOf } from '../rules/judge.ts';
 import { layerOf } from '../rules/layer.ts';
-import { MEASURE_UNITS } from '../rules/thresholds.ts';
+import { MEASURE_UNITS, STRONG_SUN_HOURS } from '../rules/thresholds.ts';
 import type { Measure } from '../rules/thresholds.ts';
 import type { Condition, ItemVerdict, Sample } from '../rules/verdict.ts';
 import { HOUR, koreaClock, koreaHour } from '../time.ts';
@@ -78,7 +78,13 @@ const spanOf = (lang: Language, condition: Condition): string => {
   if (!first || !last) return '';
   if (samples.some(({ basis }) => basis === 'halfDay'))
     return t(`when.${halfOfDay(first, last)}`);
-  const span = `${koreaClock(first.at)}–${koreaClock(last.at + HOUR).replace('00:00', '24:00')}`;
+  // The strong-sun hours are known as 10:00–16:00, though the 16:00 hour counts.
+  const endsAtSixteen =
+    condition.measure === 'middayUv' &&
+    last !== first &&
+    koreaHour(last.at) === STRONG_SUN_HOURS.last;
+  const end = endsAtSixteen ? last.at : last.at + HOUR;
+  const span = `${koreaClock(first.at)}–${koreaClock(end).replace('00:00', '24:00')}`;
   return last.at - first.at >= samples.length * HOUR
     ? t('when.onAndOff', { span })
     : span;

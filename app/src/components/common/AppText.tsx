@@ -7,7 +7,7 @@ import type { TextProps } from 'react-native';
 
 const VARIANTS = {
   display: { size: 64, leading: 1.1, font: FONTS.light, mostScale: 1.3 },
-  headline: { size: 20, leading: 1.35, font: FONTS.bold, mostScale: 2 },
+  headline: { size: 20, leading: 1.35, font: FONTS.bold, mostScale: 1.8 },
   title: { size: 18, leading: 1.35, font: FONTS.bold, mostScale: 2 },
   body: { size: 16, leading: 1.4, font: FONTS.regular, mostScale: 2 },
   caption: { size: 14, leading: 1.4, font: FONTS.regular, mostScale: 2 },

@@ -1,4 +1,5 @@
 import { SIZES, useTheme } from '@assets/theme';
+import { BottomEdge } from '@components/shell/BottomEdge';
 import { useEffect, useRef } from 'react';
 import type { ComponentRef, ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -64,11 +65,9 @@ export const BottomSheet = ({
       <View
         testID={testID}
         onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          { backgroundColor: card, paddingBottom: insets.bottom },
-        ]}>
+        style={[styles.sheet, { backgroundColor: card }]}>
         {children}
+        <BottomEdge />
       </View>
     </RBSheet>
   );

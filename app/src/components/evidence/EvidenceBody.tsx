@@ -6,7 +6,7 @@ import { Spoken } from '@components/common/Spoken';
 import { useLanguage } from '@i18n/index';
 import { selectRisenFrom } from '@store/checklist';
 import { useAppSelector } from '@store/hooks';
-import { explain, riseLine, speak } from '@weather-prep/core';
+import { explain, formatStamp, riseLine, speak } from '@weather-prep/core';
 import type { ForecastBundle, Instant, ItemVerdict } from '@weather-prep/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,12 +32,27 @@ export const EvidenceBody = ({ verdict, bundle, now }: Props): ReactElement => {
     now
   );
   const rise = before && riseLine(lang, verdict, before);
+  const validity =
+    verdict.validUntil !== null &&
+    t('validUntil', { time: formatStamp(lang, verdict.validUntil, now) });
 
   return (
     <>
-      <Spoken label={speak(lang, `${answer} ${reason}`)} style={styles.answer}>
+      <Spoken
+        label={speak(
+          lang,
+          [`${answer} ${reason}`, validity].filter(Boolean).join('. ')
+        )}
+        style={styles.answer}>
         <AppText variant="title">{answer}</AppText>
         <AppText tone="textSoft">{reason}</AppText>
+        {validity && (
+          <AppText
+            variant="caption"
+            tone={verdict.expired ? 'danger' : 'textSoft'}>
+            {validity}
+          </AppText>
+        )}
       </Spoken>
       {rise ? (
         <Spoken label={speak(lang, rise)} style={styles.rise}>

@@ -70,10 +70,11 @@ export const plotOf = (verdict: ItemVerdict): Plot | null => {
   const condition = [verdict.deciding, ...verdict.conditions].find(hasFigure);
   if (!condition) return null;
   const base = condition.trough?.value ?? 0;
+  const highlighted = condition.level === 'maybe' ? 'maybe' : 'needed';
   const marks = marksOf(
     condition,
     verdict,
-    (value) => levelOf(condition, value - base) !== 'no'
+    (value) => levelOf(condition, value - base) === highlighted
   );
   const line = condition.needed + (marks.length > 0 ? base : 0);
   const values = [

@@ -2,7 +2,7 @@ import { SIZES } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
 import { Tag } from '@components/common/Tag';
-import { Touchable } from '@components/common/Touchable';
+import { SpokenButton } from '@components/common/SpokenButton';
 import { useIsLargeText } from '@components/common/useIsLargeText';
 import { useLanguage } from '@i18n/index';
 import { selectRisenFrom } from '@store/checklist';
@@ -49,10 +49,10 @@ export const VerdictRow = memo(
     ];
 
     return (
-      <Touchable
+      <SpokenButton
         ref={row}
         testID={testID}
-        aria-label={speak(lang, spoken.filter(Boolean).join(', '))}
+        label={speak(lang, spoken.filter(Boolean).join(', '))}
         accessibilityHint={t('opensEvidence')}
         onPress={() => onOpen(verdict, row.current)}
         style={[styles.row, isQuiet && styles.compact]}>
@@ -88,7 +88,7 @@ export const VerdictRow = memo(
             {reason}
           </AppText>
         </View>
-      </Touchable>
+      </SpokenButton>
     );
   }
 );

@@ -1,6 +1,6 @@
 import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
-import { Touchable } from '@components/common/Touchable';
+import { SpokenButton } from '@components/common/SpokenButton';
 import { useLanguage } from '@i18n/index';
 import { refreshForecast, selectIsRefreshing } from '@store/forecast';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
@@ -8,7 +8,10 @@ import { formatStamp, KOREA_OFFSET, MINUTE, speak } from '@weather-prep/core';
 import type { Instant } from '@weather-prep/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+/** Narrower than this, only the time fits beside the yesterday chip. */
+const ROOM_FOR_WORDS = 350;
 
 /** The time of the last update, and a way to refresh for those who cannot pull. */
 export const RefreshButton = ({
@@ -23,25 +26,25 @@ export const RefreshButton = ({
   const dispatch = useAppDispatch();
   const isRefreshing = useAppSelector(selectIsRefreshing);
   const isAbroad = new Date(now).getTimezoneOffset() * -MINUTE !== KOREA_OFFSET;
-  const updated = t(isAbroad ? 'updatedKst' : 'updated', {
-    time: formatStamp(lang, updatedAt, now),
-  });
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_WORDS;
+  const time = formatStamp(lang, updatedAt, now) + (isAbroad ? ' KST' : '');
+  const updated = t('updated', { time });
   return (
-    <Touchable
+    <SpokenButton
       testID="refresh"
-      aria-label={`${speak(lang, updated)}, ${t('refresh')}`}
+      label={`${speak(lang, updated)}, ${t('refresh')}`}
       aria-busy={isRefreshing}
       onPress={() => dispatch(refreshForecast())}
       style={styles.button}>
       <AppText variant="caption" tone="onSky" style={styles.text}>
-        {updated}
+        {isNarrow ? time : updated}
       </AppText>
       <Icon
         name={isRefreshing ? 'dots-horizontal' : 'refresh'}
         size={18}
         tone="onSky"
       />
-    </Touchable>
+    </SpokenButton>
   );
 };
 

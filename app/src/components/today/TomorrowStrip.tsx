@@ -2,7 +2,7 @@ import { SIZES, useTheme } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
 import { PanelBar } from '@components/common/PanelBar';
-import { Touchable } from '@components/common/Touchable';
+import { SpokenButton } from '@components/common/SpokenButton';
 import type { OpenEvidence } from '@components/forecast/VerdictRow';
 import { ITEM_ICONS } from '@components/symbols/itemIcons';
 import { useLanguage } from '@i18n/index';
@@ -35,10 +35,10 @@ const ItemChip = ({
   const chip = useRef<View>(null);
   const name = itemLabel(lang, verdict);
   return (
-    <Touchable
+    <SpokenButton
       ref={chip}
       testID={`tomorrow-${verdict.item}`}
-      aria-label={speak(
+      label={speak(
         lang,
         `${t('tomorrow')}: ${name}, ${reasonLine(lang, verdict)}`
       )}
@@ -48,7 +48,7 @@ const ItemChip = ({
       <AppText bold style={styles.name}>
         {name}
       </AppText>
-    </Touchable>
+    </SpokenButton>
   );
 };
 

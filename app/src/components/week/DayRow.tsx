@@ -1,7 +1,7 @@
 import { SIZES, useTheme } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
-import { Touchable } from '@components/common/Touchable';
+import { SpokenButton } from '@components/common/SpokenButton';
 import { useIsLargeText } from '@components/common/useIsLargeText';
 import { VerdictRow } from '@components/forecast/VerdictRow';
 import type { OpenEvidence } from '@components/forecast/VerdictRow';
@@ -85,9 +85,9 @@ export const DayRow = ({
 
   return (
     <View style={[styles.day, { backgroundColor: card, borderColor: border }]}>
-      <Touchable
+      <SpokenButton
         testID={`week-row-${index}`}
-        aria-label={speak(lang, spoken.filter(Boolean).join('. '))}
+        label={speak(lang, spoken.filter(Boolean).join('. '))}
         aria-expanded={isOpen}
         onPress={onToggle}
         style={styles.row}>
@@ -100,7 +100,7 @@ export const DayRow = ({
               {formatDate(lang, at)}
             </AppText>
           </View>
-          <View style={isLargeText ? styles.wrap : styles.halves}>
+          <View style={!isLargeText && styles.halves}>
             {halves.map(({ name, sky, pop }) => (
               <HalfDay key={name} name={name} sky={sky} pop={pop} />
             ))}
@@ -124,7 +124,7 @@ export const DayRow = ({
           size={18}
           tone="outline"
         />
-      </Touchable>
+      </SpokenButton>
       {isOpen && (
         <View style={[styles.verdicts, { backgroundColor: screen }]}>
           {ordered.map((verdict) => (

@@ -17,7 +17,7 @@ export const RangeBar = ({
   scale: WeekScale;
 }): ReactElement => {
   const { bar, accent } = useTheme().colors;
-  const figure = { width: 36 * Math.min(useTextScale().textScale, 2) };
+  const figure = { width: 38 * Math.min(useTextScale().textScale, 2) };
   return (
     <View style={styles.row}>
       <AppText tone="textSoft" style={[styles.low, figure]}>

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { ITEMS } from '@weather-prep/core';
+
+import { at } from '../../core/test/support/bundles.ts';
+import { leaveAndReturn, setOnline } from './support/phone';
+import { press } from './support/renderApp';
+import { byId, launchWith, says } from './support/weather';
+
+const WET_SATURDAY = {
+  days: { 5: { minC: -0.4, maxC: 20, popAm: 20, popPm: 70, skyPm: 'rain' } },
+};
+
+test('a row says its day, halves, range and needed items without a tap', async () => {
+  await launchWith('06:50', WET_SATURDAY);
+  await press('tab-week');
+  says('week-row-5', /Sat17 OctAM20%PM70%0°20°/);
+  expect(byId('week-row-5')).toHaveAccessibleName(
+    'Saturday 17 Oct. Morning: Clear, chance of rain 20%. Afternoon: Rain, chance of rain 70%. Low 0 degrees, high 20 degrees. Needed: Umbrella and Warm coat'
+  );
+});
+
+test("an open row has the day's six verdicts, each with that day's Evidence", async () => {
+  await launchWith('06:50', WET_SATURDAY);
+  await press('tab-week');
+  await press('week-row-5');
+  expect(screen.getAllByTestId(/^week-item-/)).toHaveLength(6);
+  says('week-item-mask', 'Not forecast yet');
+  await press('week-item-outer');
+  says('evidence', /KMA mid-range forecast.*lowest air temperature stands in/);
+  expect(screen.queryByTestId('evidence-pack')).toBeNull();
+});
+
+test("today's row repeats Today, though the day's figures say more", async () => {
+  await launchWith('19:00', {
+    days: { 0: { maxC: 34, popAm: 90 } },
+    current: { pm25: 50 },
+  });
+  const labels = (prefix) =>
+    ITEMS.map((item) => byId(`${prefix}-${item}`).props.accessibilityLabel);
+  const today = labels('item');
+  await press('tab-week');
+  await press('week-row-0');
+  expect(labels('week-item')).toEqual(today);
+  says('week-item-water', 'Not needed');
+});
+
+test("Monday's cache on Thursday starts on Thursday, is dated, and ends in dashes", async () => {
+  await launchWith('07:00');
+  await setOnline(false);
+  await leaveAndReturn(at('07:00', 3) - Date.now());
+  await press('tab-week');
+  says('week-row-0', 'Today15 Oct');
+  says('week-row-3', '18°18°');
+  [4, 5, 6].forEach((index) => says(`week-row-${index}`, 'AM–PM–––'));
+  says('week', 'Expired: this forecast was issued Mon 12 Oct 07:00');
+});

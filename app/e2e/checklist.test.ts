@@ -1,0 +1,210 @@
+// Through the app, the server and the stand-in. All weather is made up.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { korea, openApp } from './support/openApp.ts';
+
+const ITEMS = ['umbrella', 'parasol', 'outer', 'mask', 'water', 'sunscreen'];
+
+const openToday = async (t, options) => {
+  const app = await openApp({
+    scenario: 'afternoon-rain',
+    at: '2027-05-12 07:10',
+    ...options,
+  });
+  t.after(app.close);
+  await app.chooseRegion();
+  await app.byId('summary').waitFor();
+  return { ...app, text: (id) => app.byId(id).innerText() };
+};
+
+const ticked = (app) => app.page.getByRole('checkbox', { checked: true });
+
+for (const clock of ['07:10', '21:00']) {
+  test(`check 1: a chosen region fills every tile and verdict at ${clock}`, async (t) => {
+    const app = await openToday(t, { at: `2027-05-12 ${clock}` });
+    assert.match(await app.text('place'), /Gangnam-gu/);
+    for (const tile of ['humidity', 'wind', 'uv', 'pm10', 'pm25']) {
+      assert.match(await app.text(`tile-${tile}`), /\n\d.*\n[a-z ]+$/);
+    }
+    for (const item of ITEMS)
+      assert.match(await app.text(`item-${item}`), /Needed|Maybe|Not needed/);
+    assert.equal(await app.byId('tomorrow').count(), clock === '21:00' ? 1 : 0);
+    assert.deepEqual(app.errors, []);
+  });
+}
+
+test('check 2: 70% at 15:00 needs an umbrella, and Evidence proves it', async (t) => {
+  const app = await openToday(t);
+  assert.equal(
+    await app.text('summary'),
+    'Cooler than yesterday, rain after 3 pm — take an umbrella'
+  );
+  assert.match(
+    await app.text('item-umbrella'),
+    /Needed[^]*Rain 15:00–18:00, up to 70%/
+  );
+  await app.byId('item-umbrella').click();
+  const evidence = await app.text('evidence');
+  assert.match(evidence, /Highest 70%.*\nAt 15:00 · KMA short-range forecast/);
+  assert.match(evidence, /Issued 05:00 · valid until 08:40/);
+  assert.doesNotMatch(evidence, /AirKorea|Expired/);
+});
+
+test('check 3: PM2.5 of 40 needs a mask and reads "bad"', async (t) => {
+  const app = await openToday(t, {
+    scenario: { base: 'fine', spells: [{ weather: { pm25: 40 } }] },
+  });
+  assert.match(await app.text('item-mask'), /Needed/);
+  assert.match(await app.text('tile-pm25'), /40 µg\/m³\nbad/);
+  await app.byId('item-mask').click();
+  assert.match(
+    await app.text('evidence'),
+    /AirKorea reading · \S+ station, \d+\.\d km away/
+  );
+});
+
+test('check 4: 15° after 18° is "3° colder than yesterday"', async (t) => {
+  const app = await openToday(t, { at: '2027-05-12 06:50' });
+  assert.equal(await app.text('yesterday'), '3° colder than yesterday');
+});
+
+test('check 5: an offline relaunch shows the cache and its time', async (t) => {
+  const app = await openToday(t);
+  await app.setOffline(true);
+  await app.relaunch(() => app.clock.skipTo('2027-05-12 07:12'));
+  await app
+    .byId('offline-banner')
+    .getByText('Showing data from 07:10, offline')
+    .waitFor();
+  assert.match(await app.text('item-umbrella'), /Needed/);
+  await app.setOffline(false);
+  await app.byId('offline-banner').waitFor({ state: 'hidden' });
+});
+
+test('check 6: "Expired" appears in the open sheet, and weeks later too', async (t) => {
+  const app = await openToday(t);
+  await app.setOffline(true);
+  await app.byId('item-umbrella').click();
+  const badge = app.byId('evidence').getByText('Expired', { exact: true });
+  assert.equal(await badge.count(), 0);
+  await app.clock.moveTo('2027-05-12 08:41');
+  await badge.waitFor();
+  assert.match(await app.text('evidence'), /Take an umbrella/);
+
+  await app.relaunch(() => app.clock.skipTo('2027-06-12 07:00'));
+  await app.byId('item-umbrella').click();
+  await badge.waitFor();
+  assert.match(await app.text('evidence'), /Can't tell/);
+});
+
+for (const how of ['open', 'killed']) {
+  test(`check 7: ticks clear at Korea's midnight, with the app ${how} in Los Angeles`, async (t) => {
+    const app = await openToday(t, {
+      at: '2027-05-12 23:50',
+      timeZone: 'America/Los_Angeles',
+    });
+    await app.byId('pack-umbrella').click();
+    await app.byId('pack-mask').click();
+    await app.relaunch();
+    await ticked(app).nth(1).waitFor();
+    assert.match(await app.text('refresh'), /23:5\d KST/);
+
+    const midnight = korea('2027-05-13 00:00') + 1000;
+    if (how === 'open') await app.clock.moveTo(midnight);
+    else await app.relaunch(() => app.clock.skipTo(midnight));
+    await app.page.getByRole('checkbox', { checked: false }).nth(5).waitFor();
+    assert.equal(await ticked(app).count(), 0);
+  });
+}
+
+for (const clock of ['00:30', '05:30', '17:30']) {
+  test(`check 8: Week has seven rows with min ≤ max at ${clock}`, async (t) => {
+    const app = await openToday(t, {
+      scenario: 'cold-snap',
+      at: `2026-12-29 ${clock}`,
+    });
+    await app.byId('tab-week').click();
+    const dates = [
+      '29 Dec',
+      '30 Dec',
+      '31 Dec',
+      '1 Jan',
+      '2 Jan',
+      '3 Jan',
+      '4 Jan',
+    ];
+    for (const [index, date] of dates.entries()) {
+      const row = await app.text(`week-row-${index}`);
+      const [min, max] = row
+        .match(/−?\d+(?=°)/g)
+        .map((figure) => Number(figure.replace('−', '-')));
+      assert.ok(row.includes(date) && min <= max, row);
+    }
+  });
+}
+
+test('on a small phone, the summary and every needed item show without scrolling', async (t) => {
+  const app = await openToday(t, { viewport: { width: 360, height: 640 } });
+  const tabs = await app.byId('tab-today').boundingBox();
+  const needed = await app.page
+    .getByTestId(/^item-/)
+    .filter({ hasText: /Needed/ })
+    .all();
+  assert.ok(needed.length > 0);
+  for (const part of [app.byId('summary'), ...needed]) {
+    const { y, height } = await part.boundingBox();
+    assert.ok(y + height <= tabs.y);
+  }
+});
+
+test('a cached launch draws the checklist while its one request hangs', async (t) => {
+  const app = await openToday(t);
+  const asked = [];
+  await app.page.route('**/api/**', (route) =>
+    asked.push(route.request().url())
+  );
+  const request = app.page.waitForRequest('**/api/**');
+  await app.relaunch();
+  await request;
+  assert.equal(await app.page.getByTestId(/^item-/).count(), 6);
+  await app.byId('pack-umbrella').click();
+  await ticked(app).waitFor();
+  assert.equal(asked.length, 1);
+});
+
+test('with no cache and no network, Retry loads the weather', async (t) => {
+  const app = await openApp();
+  t.after(app.close);
+  await app.page.route('**/api/**', (route) => route.abort());
+  await app.chooseRegion();
+  await app.page.getByText("Can't load weather. Retry").waitFor();
+  await app.page.unroute('**/api/**');
+  await app.byId('retry').click();
+  assert.ok(await app.byId('summary').innerText());
+});
+
+test('with the air service down, only dust is lost', async (t) => {
+  const app = await openToday(t, { scenario: 'air-down' });
+  assert.match(await app.text('item-mask'), /Can't tell/);
+  assert.match(await app.text('tile-pm10'), /–$/);
+  assert.match(await app.text('tile-humidity'), /\d+%/);
+  assert.equal(await app.byId('offline-banner').count(), 0);
+});
+
+test('the sheet takes the focus, closes on Escape or beside it, and gives the focus back', async (t) => {
+  const app = await openToday(t);
+  const focused = () =>
+    app.page.evaluate(() => document.activeElement.dataset.testid);
+  await app.byId('item-umbrella').click();
+  await app.page.waitForFunction(() => document.activeElement.tagName === 'H1');
+  await app.page.getByRole('dialog').waitFor();
+  await app.page.keyboard.press('Escape');
+  await app.byId('evidence').waitFor({ state: 'hidden' });
+  assert.equal(await focused(), 'item-umbrella');
+
+  await app.byId('item-water').click();
+  await app.byId('evidence').waitFor();
+  await app.page.mouse.click(100, 5);
+  await app.byId('evidence').waitFor({ state: 'hidden' });
+});
