@@ -1,19 +1,13 @@
 // Gradle and Xcode run this before they bundle a release.
-import { existsSync } from 'node:fs';
-
+import { regionTableKind } from '@weather-prep/core/regions';
 import * as v from 'valibot';
 
 import { releaseFaults } from './releaseFaults.ts';
 
-const FULL_TABLE = new URL(
-  '../../core/src/regions/tables/full.json',
-  import.meta.url
-);
-
 const faults = releaseFaults({
   platform: v.parse(v.picklist(['android', 'ios']), process.argv[2]),
   env: process.env,
-  regionTable: existsSync(FULL_TABLE) ? 'full' : 'base',
+  regionTable: regionTableKind(),
 });
 
 // Xcode lists a line that starts with "error:" among the build's errors.

@@ -44,6 +44,16 @@ for (const [language, ending, folders] of [
   });
 }
 
+test('the Podfile parses, and sets up the two permissions that the app asks for', async () => {
+  const podfile = read('ios/Podfile');
+  assert.equal((await parserFor('ruby'))(podfile).hasError, false);
+  assert.ok(
+    podfile.includes(
+      "setup_permissions(['LocationWhenInUse', 'Notifications'])"
+    )
+  );
+});
+
 /** Each struct's stored properties, as `{ name: { field: 'Type' } }`. */
 const swiftStructs = Object.fromEntries(
   filesIn('ios/Shared')

@@ -39,6 +39,7 @@ export const readXml = (path) =>
 
 const GRAMMARS = {
   swift: 'tree-sitter-wasms/out/tree-sitter-swift.wasm',
+  ruby: 'tree-sitter-wasms/out/tree-sitter-ruby.wasm',
   kotlin: '@tree-sitter-grammars/tree-sitter-kotlin/tree-sitter-kotlin.wasm',
 };
 
