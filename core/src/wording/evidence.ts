@@ -123,6 +123,7 @@ const methodNote = (
 ): string | null => {
   const t = translator(lang);
   if (!peak) return null;
+  if (peak.basis === 'halfDay') return t('evidence:note.byHalfDay');
   if (measure === 'uvIndex' || measure === 'middayUv')
     return t('evidence:note.uvSteps');
   if (measure === 'airGrade') return t('evidence:note.airByDay');

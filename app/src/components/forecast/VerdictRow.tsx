@@ -58,7 +58,7 @@ export const VerdictRow = memo(
         style={[styles.row, isQuiet && styles.compact]}>
         {!isLargeText && <VerdictBadge verdict={verdict} />}
         <View style={styles.words}>
-          <View style={styles.heading}>
+          <View style={styles.line}>
             {isLargeText && <VerdictBadge verdict={verdict} />}
             <AppText
               variant={isNeeded ? 'title' : 'body'}
@@ -81,12 +81,14 @@ export const VerdictRow = memo(
                 tone={isNeeded ? 'accent' : 'outline'}
               />
             </View>
+          </View>
+          <View style={styles.line}>
             {hasRisen && <Tag tone="notice" text={t('risen')} />}
             {expired && <Tag tone="danger" text={t('expired')} />}
+            <AppText variant="caption" tone="textSoft" style={styles.shrink}>
+              {reason}
+            </AppText>
           </View>
-          <AppText variant="caption" tone="textSoft">
-            {reason}
-          </AppText>
         </View>
       </SpokenButton>
     );
@@ -105,7 +107,7 @@ const styles = StyleSheet.create({
   },
   compact: { paddingVertical: 5 },
   words: { flex: 1 },
-  heading: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
