@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { registerAlertHandlers } from '@background/register';
 import i18n from '@i18n/index';
@@ -11,6 +12,9 @@ const labelPage = (): void => {
 };
 labelPage();
 i18n.on('languageChanged', labelPage);
+
+// As on a phone, a tab that was left is taken off the screen, not just covered.
+enableScreens();
 
 registerAlertHandlers();
 createRoot(document.getElementById('root')!).render(<App />);

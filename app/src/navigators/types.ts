@@ -1,5 +1,3 @@
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-
 export type TabParams = {
   Today: undefined;
   Hourly: undefined;
@@ -8,8 +6,6 @@ export type TabParams = {
   /** A screen of the tab navigator that has no tab. */
   RegionPicker: undefined;
 };
-
-export type AppNavigation = BottomTabNavigationProp<TabParams>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`

@@ -7,7 +7,7 @@ import * as v from 'valibot';
 
 import { intactEntries, persisted } from '../persisted';
 
-export const MOST_RECENT_PLACES = 5;
+const MOST_RECENT_PLACES = 5;
 
 export type LocationMode = 'current' | 'manual';
 export type LocationProblem = 'denied' | 'abroad' | 'unavailable';
@@ -129,7 +129,7 @@ const within = (limit: number): v.GenericSchema<number> =>
 const coordinates = { lat: within(90), lon: within(180) };
 const inBothLanguages = v.object({ ko: v.string(), en: v.string() });
 
-export const placeSchema = v.object({
+const placeSchema = v.object({
   code: regionCodeSchema,
   ...coordinates,
   name: inBothLanguages,
