@@ -49,17 +49,23 @@ export const showNotification = async (
   await notifee.displayNotification(await prepare(content));
 };
 
+/** Android 14 withholds this until the person allows "Alarms & reminders". Always true on iOS. */
+export const mayBeExact = async (): Promise<boolean> =>
+  (await notifee.getNotificationSettings()).android.alarm !==
+  AndroidNotificationSetting.DISABLED;
+
+export const openAlarmSettings = (): Promise<void> =>
+  notifee.openAlarmPermissionSettings();
+
 /** Arms a one-shot trigger, in place of any with the same id. */
 export const scheduleNotification = async (
   content: NotificationContent,
   at: Instant
 ): Promise<void> => {
   // Notifee silently drops an exact alarm that lacks Android's permission.
-  const { android } = await notifee.getNotificationSettings();
-  const type =
-    android.alarm === AndroidNotificationSetting.DISABLED
-      ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-      : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  const type = (await mayBeExact())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   await notifee.createTriggerNotification(await prepare(content), {
     type: TriggerType.TIMESTAMP,
     timestamp: at,

@@ -21,6 +21,9 @@ export const cancelScheduledNotification = async (
   timers.delete(id);
 };
 
+export const mayBeExact = async (): Promise<boolean> => true;
+export const openAlarmSettings = async (): Promise<void> => {};
+
 /** Fires only while the page stays open. */
 export const scheduleNotification = async (
   content: NotificationContent,

@@ -1,3 +1,4 @@
+import { useTheme } from '@assets/theme';
 import { Icon } from '@components/common/Icon';
 import { ToggleRow } from '@components/common/ToggleRow';
 import { Touchable } from '@components/common/Touchable';
@@ -9,13 +10,29 @@ import { selectPlace } from '@store/location';
 import { selectPending } from '@store/outbox';
 import { ALERT_TOGGLES } from '@weather-prep/core';
 import type { AlertToggle } from '@weather-prep/core';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExactAlarmRow } from './ExactAlarmRow';
 import { Outcome } from './Outcome';
 import { Footnote, Section } from './Section';
 import { SummaryTimeRow } from './SummaryTimeRow';
+
+const Refusal = (): ReactElement => {
+  const { t } = useTranslation('settings');
+  return (
+    <Touchable
+      testID="allow-notifications"
+      style={{ backgroundColor: useTheme().colors.dangerFill }}
+      onPress={() => openNotificationSettings().catch(console.warn)}>
+      <Outcome tone="danger" icon="bell-off-outline" text={t('alerts.refused')}>
+        <Icon name="open-in-new" size={18} tone="danger" />
+      </Outcome>
+    </Touchable>
+  );
+};
 
 export const AlertsSection = (): ReactElement => {
   const dispatch = useAppDispatch();
@@ -27,42 +44,39 @@ export const AlertsSection = (): ReactElement => {
     (state) => selectPending(state, 'putPrefs') === 'failed'
   );
 
+  // The refusal stands under the toggle that met it, where the person is looking.
+  const [lastTouched, setLastTouched] = useState<AlertToggle>('summary');
+
   const toggleRow = (toggle: AlertToggle): ReactElement => (
-    <ToggleRow
-      key={toggle}
-      testID={`alert-${toggle}`}
-      label={t(`alerts.${toggle}`)}
-      hint={t(`alerts.hints.${toggle}`, { defaultValue: '' })}
-      value={toggles[toggle]}
-      onChange={(isOn) => dispatch(switchAlert(toggle, isOn))}
-    />
+    <View key={toggle}>
+      <ToggleRow
+        testID={`alert-${toggle}`}
+        label={t(`alerts.${toggle}`)}
+        hint={t(`alerts.hints.${toggle}`, { defaultValue: '' })}
+        value={toggles[toggle]}
+        onChange={(isOn) => {
+          setLastTouched(toggle);
+          dispatch(switchAlert(toggle, isOn));
+        }}
+      />
+      {isRefused && toggle === lastTouched && <Refusal />}
+    </View>
   );
   return (
     <Section title={t('alerts.title')}>
-      <View>
-        {isRefused && (
-          <Touchable
-            testID="allow-notifications"
-            onPress={() => openNotificationSettings().catch(console.warn)}>
-            <Outcome
-              tone="danger"
-              icon="bell-off-outline"
-              text={t('alerts.refused')}>
-              <Icon name="open-in-new" size={18} tone="danger" />
-            </Outcome>
-          </Touchable>
-        )}
-        <Footnote
-          testID="alerts-region"
-          text={
-            place
-              ? t('alerts.region', { region: place.name[lang] })
-              : t('alerts.noRegion')
-          }
-        />
-      </View>
+      <Footnote
+        testID="alerts-region"
+        text={
+          place
+            ? t('alerts.region', { region: place.name[lang] })
+            : t('alerts.noRegion')
+        }
+      />
       {toggleRow('summary')}
-      <SummaryTimeRow />
+      <View>
+        <SummaryTimeRow />
+        {toggles.summary && <ExactAlarmRow />}
+      </View>
       {ALERT_TOGGLES.filter((toggle) => toggle !== 'summary').map(toggleRow)}
       <View>
         {isUnsaved && (

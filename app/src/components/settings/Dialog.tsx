@@ -46,14 +46,13 @@ export const Dialog = ({
       aria-label={title}
       onRequestClose={onCancel}>
       <View style={[styles.scrim, scrim]} onAccessibilityEscape={onCancel}>
-        <ScrollView
-          testID={testID}
-          style={[styles.card, card]}
-          contentContainerStyle={styles.content}>
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-          {children}
+        <View testID={testID} style={[styles.card, card]}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
           <View style={styles.buttons}>
             <PillButton
               secondary
@@ -67,7 +66,7 @@ export const Dialog = ({
               onPress={onConfirm}
             />
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -81,17 +80,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZES.margin,
   },
   card: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 400,
     borderWidth: 1,
     borderRadius: 10,
   },
-  content: { gap: 12, padding: 20 },
+  content: { gap: 12, padding: 20, paddingBottom: 8 },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    marginTop: 4,
+    padding: SIZES.margin,
+    paddingTop: 8,
   },
 });

@@ -46,6 +46,7 @@ export const LocationSection = (): ReactElement => {
       <Row
         testID="change-region"
         label={t('location.region')}
+        hint={place?.parent[lang]}
         value={place?.name[lang] ?? t('places:chooseRegion')}
         onPress={openPicker}
       />

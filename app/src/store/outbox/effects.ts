@@ -10,7 +10,7 @@ export const EVENTS_WAIT = 5000;
 export const addOutboxEffects: AddEffects = (startListening) =>
   startListening({
     actionCreator: appLaunched,
-    effect: (_launch, { dispatch, getState }) => {
+    effect: (_launch, { dispatch, getState, signal: launch }) => {
       const { sendEntries, sendEvents } = createSender(dispatch, getState);
 
       // The clock ticks each minute and on each return to the app.
@@ -19,20 +19,20 @@ export const addOutboxEffects: AddEffects = (startListening) =>
           selectOutbox(state).lastSerial !== selectOutbox(before).lastSerial ||
           clockTicked.match(action) ||
           isReconnection(action, before),
-        effect: sendEntries,
+        effect: (_action, { signal }) => sendEntries(signal),
       });
       startListening({
         predicate: (action, state, before) =>
           state.stats.lastSerial !== before.stats.lastSerial ||
           appBackgrounded.match(action) ||
           isReconnection(action, before),
-        effect: async (action, { cancelActiveListeners, delay }) => {
+        effect: async (action, { cancelActiveListeners, delay, signal }) => {
           cancelActiveListeners();
           if (!appBackgrounded.match(action)) await delay(EVENTS_WAIT);
-          await sendEvents();
+          await sendEvents(signal);
         },
       });
 
-      return sendEntries();
+      return sendEntries(launch);
     },
   });

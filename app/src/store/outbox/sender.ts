@@ -23,10 +23,11 @@ const REQUESTS: Record<Entry['kind'], (outbox: Outbox) => Promise<void>> = {
   deleteStats,
 };
 
+/** Nothing is started once `signal` is aborted, as it is when the store closes. */
 interface Sender {
   /** Tries each entry that is due, once. */
-  sendEntries: () => Promise<void>;
-  sendEvents: () => Promise<void>;
+  sendEntries: (signal: AbortSignal) => Promise<void>;
+  sendEvents: (signal: AbortSignal) => Promise<void>;
 }
 
 /** Every request that changes the server goes through here, one at a time. */
@@ -61,12 +62,15 @@ export const createSender = (
     );
   };
 
-  const pass = async (tried: number[] = []): Promise<void> => {
+  const pass = async (
+    signal: AbortSignal,
+    tried: number[] = []
+  ): Promise<void> => {
     const outbox = selectOutbox(getState());
     const entry = outbox.entries.find(
       (one) => !tried.includes(one.serial) && isDue(one)
     );
-    if (!entry) return;
+    if (!entry || signal.aborted) return;
 
     const { serial, kind } = entry;
     const sentAt = Date.now();
@@ -76,11 +80,11 @@ export const createSender = (
     } else {
       dispatch(entryFailed(serial));
     }
-    return pass([...tried, serial]);
+    return pass(signal, [...tried, serial]);
   };
 
-  const sendBuffer = async (): Promise<void> => {
-    if (getState().stats.events.length === 0) return;
+  const sendBuffer = async (signal: AbortSignal): Promise<void> => {
+    if (signal.aborted || getState().stats.events.length === 0) return;
     const id = await installId();
     // Read after the wait, in which consent may have been withdrawn.
     const { consent, events } = getState().stats;
@@ -96,14 +100,14 @@ export const createSender = (
   };
 
   return {
-    sendEntries: async () => {
+    sendEntries: async (signal) => {
       if (isPassWaiting) return;
       isPassWaiting = true;
       await oneAtATime(() => {
         isPassWaiting = false;
-        return pass();
+        return pass(signal);
       });
     },
-    sendEvents: () => oneAtATime(sendBuffer),
+    sendEvents: (signal) => oneAtATime(sendBuffer, signal),
   };
 };

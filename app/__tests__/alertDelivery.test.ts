@@ -1,0 +1,252 @@
+import { deliver } from '@background/deliver';
+import { subscribe } from '@background/subscribe';
+import { DAYS_ARMED } from '@background/summaryTriggers';
+import { drainInbox, wakeUp } from '@background/wakeUp';
+import notifee from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  DAY,
+  HOUR,
+  koreaClock,
+  koreaDate,
+  koreaIso,
+  MINUTE,
+  startOfKoreaDay,
+} from '@weather-prep/core';
+import fc from 'fast-check';
+
+import { at, bundleAt } from '../../core/test/support/bundles.ts';
+import { alertAt, mockInstallServer } from './support/installServer';
+import { mockNotifications } from './support/notifications';
+import { resetPhone, setOnline } from './support/phone';
+import { GANGNAM, HAEUNDAE } from './support/places';
+import { SUBSCRIPTION } from './support/subscription';
+
+const TODAY = `summary:${koreaDate(at('07:00'))}`;
+
+let system;
+let server;
+
+const start = async () => {
+  await resetPhone(at('06:00'));
+  system = mockNotifications();
+  server = mockInstallServer();
+};
+const bundleNow = (changes = {}) =>
+  bundleAt(Date.now(), { regionCode: GANGNAM, ...changes });
+const refresh = (changes = {}) =>
+  subscribe({ ...SUBSCRIPTION, ...changes }, bundleNow());
+const serverSummary = (due) =>
+  alertAt(due, {
+    id: `summary:${koreaDate(due)}`,
+    kind: 'summary',
+    body: 'From the server',
+    expiresAt: koreaIso(startOfKoreaDay(due) + DAY),
+  });
+const bodies = () => system.shown.map(({ body }) => body);
+
+beforeEach(start);
+
+describe('the summary', () => {
+  test('is armed for the coming days at Korea’s time, and says so where the data ends', async () => {
+    await subscribe(SUBSCRIPTION, {
+      ...bundleNow(),
+      daily: bundleNow().daily.slice(0, 3),
+    });
+    const triggers = [...system.triggers.values()];
+    expect(triggers.map((trigger) => trigger.at)).toEqual(
+      Array.from({ length: DAYS_ARMED }, (_, day) => at('07:00') + day * DAY)
+    );
+    expect(triggers[0]).toMatchObject({
+      id: TODAY,
+      title: 'What to take in Gangnam-gu',
+    });
+    expect(triggers[0].body).not.toBe("Open to see today's items");
+    expect(triggers.at(-1).body).toBe("Open to see today's items");
+  });
+
+  test('from the server is dropped once the trigger has fired', async () => {
+    await refresh();
+    jest.setSystemTime(at('07:05'));
+    system.fireDue();
+    await deliver(serverSummary(at('07:00')));
+    expect(system.shown).toEqual([
+      expect.objectContaining({ at: at('07:00') }),
+    ]);
+  });
+
+  test('from the server replaces a trigger that is running late', async () => {
+    await refresh();
+    jest.setSystemTime(at('07:05'));
+    await refresh();
+    await deliver(serverSummary(at('07:00')));
+    system.fireDue();
+    expect(bodies()).toEqual(['From the server']);
+  });
+
+  test('from the server waits for its time, and an older cache does not overwrite it', async () => {
+    const cached = bundleNow();
+    await subscribe(SUBSCRIPTION, cached);
+    jest.setSystemTime(at('06:58'));
+    await deliver(serverSummary(at('07:00')));
+    await subscribe(SUBSCRIPTION, cached);
+    expect(system.shown).toEqual([]);
+    expect(system.triggers.get(TODAY)).toMatchObject({
+      at: at('07:00'),
+      body: 'From the server',
+    });
+  });
+
+  test('does not come twice when its time is moved later', async () => {
+    await refresh();
+    jest.setSystemTime(at('07:05'));
+    system.fireDue();
+    await refresh({ summaryTime: '09:00' });
+    expect(system.triggers.has(TODAY)).toBe(false);
+    expect(
+      [...system.triggers.values()].map((one) => koreaClock(one.at))
+    ).toEqual(Array(DAYS_ARMED - 1).fill('09:00'));
+  });
+
+  test('never keeps the old region’s text under a new one', async () => {
+    await refresh();
+    await subscribe(
+      { ...SUBSCRIPTION, regionCode: HAEUNDAE, placeName: 'Haeundae-gu' },
+      null
+    );
+    expect(system.triggers.get(TODAY)).toMatchObject({
+      title: 'What to take in Haeundae-gu',
+      body: "Open to see today's items",
+    });
+  });
+
+  test.each([
+    ['turning it off', () => refresh({ summary: false })],
+    ['turning everything off', () => subscribe(null, null)],
+    [
+      'turning it off with a damaged ledger',
+      async () => {
+        await AsyncStorage.setItem('alertLedger', '{"armed":');
+        await subscribe(null, null);
+      },
+    ],
+  ])('has no trigger left after %s', async (_name, stop) => {
+    await refresh();
+    await stop();
+    expect(system.triggers.size).toBe(0);
+  });
+
+  test('is kept fresh and armed by wake-ups alone, with one forecast request an hour', async () => {
+    await refresh();
+    for (let wake = 0; wake < 4; wake++) {
+      jest.setSystemTime(at('06:00') + 3 * DAY + wake * 15 * MINUTE);
+      await wakeUp();
+    }
+    expect(server.backend.forecasts()).toHaveLength(1);
+    expect([...system.triggers.values()].at(-1).at).toBe(
+      at('07:00') + (DAYS_ARMED + 2) * DAY
+    );
+    expect(system.triggers.has(TODAY)).toBe(false);
+  });
+
+  test('comes exactly once a day, the freshest to hand, in any order of trigger and inbox', async () => {
+    const event = fc.record({
+      minute: fc.oneof(
+        fc.integer({ min: 415, max: 425 }),
+        fc.integer({ min: 0, max: 1438 })
+      ),
+      type: fc.constantFrom('trigger', 'inbox', 'refresh', 'both'),
+    });
+    const days = fc.array(fc.array(event, { maxLength: 6 }), {
+      minLength: 1,
+      maxLength: 3,
+    });
+
+    const property = fc.asyncProperty(days, async (script) => {
+      await start();
+      await refresh();
+      for (const [day, events] of script.entries()) {
+        const due = at('07:00') + (day + 1) * DAY;
+        const summary = serverSummary(due);
+        let first = null;
+        const last = { minute: 1439, type: 'trigger' };
+        for (const { minute, type } of [
+          ...events.sort((a, b) => a.minute - b.minute),
+          last,
+        ]) {
+          jest.setSystemTime(startOfKoreaDay(due) + minute * MINUTE);
+          const isDue = Date.now() >= due;
+          if (isDue && !server.inbox.some(({ id }) => id === summary.id))
+            server.inbox.push(summary);
+          if (isDue && type !== 'refresh') first ??= type;
+
+          if (type === 'trigger') system.fireDue();
+          else if (type === 'refresh') await refresh();
+          else if (type === 'inbox') await drainInbox();
+          else await Promise.all([wakeUp(), drainInbox(), refresh()]);
+        }
+        const shown = system.shown.filter(({ id }) => id === summary.id);
+        expect(shown).toHaveLength(1);
+        expect(shown[0].body === summary.body).toBe(first !== 'trigger');
+      }
+    });
+    await fc.assert(property, { seed: 20270106, numRuns: 60 });
+  });
+});
+
+describe('the inbox', () => {
+  test('is not read while alerts are off', async () => {
+    await wakeUp();
+    expect(server.calls()).toEqual([]);
+  });
+
+  test('shows each alert once, in one request however many ask, and moves its cursor', async () => {
+    await refresh();
+    server.inbox.push(alertAt(Date.now()));
+    await Promise.all([drainInbox(), drainInbox(), drainInbox()]);
+    server.inbox.push(server.inbox[0]);
+    await drainInbox();
+    expect(bodies()).toEqual(['Take an umbrella.']);
+    expect(
+      server.backend.requests.map(({ path }) => path.split('/').pop())
+    ).toEqual(['alerts', 'alerts?after=1']);
+  });
+
+  test('drops what has expired or is no longer wanted', async () => {
+    await refresh();
+    server.inbox.push(
+      alertAt(Date.now() - HOUR),
+      alertAt(Date.now(), { id: 'warning:1', kind: 'heatWave' })
+    );
+    await drainInbox();
+    expect(system.shown).toEqual([]);
+  });
+
+  test('shows nothing that arrives after alerts were turned off', async () => {
+    await refresh();
+    server.inbox.push(alertAt(Date.now()));
+    const answer = server.backend.other;
+    server.backend.other = (request) =>
+      subscribe(null, null).then(() => answer(request));
+    await drainInbox();
+    expect(system.shown).toEqual([]);
+  });
+
+  test('loses no alert to a failed request or a failed display', async () => {
+    await refresh();
+    server.inbox.push(alertAt(Date.now()));
+    await setOnline(false);
+    await wakeUp();
+    await setOnline(true);
+    server.fault = 'portal';
+    await wakeUp();
+    server.fault = null;
+    jest
+      .mocked(notifee.displayNotification)
+      .mockRejectedValueOnce(new Error('No'));
+    await wakeUp();
+    expect(system.shown).toEqual([]);
+    await wakeUp();
+    expect(bodies()).toEqual(['Take an umbrella.']);
+  });
+});

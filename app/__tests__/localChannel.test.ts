@@ -1,0 +1,54 @@
+import { pushChannel } from '@background/channel';
+import { LOCAL_TOKEN } from '@background/localChannel';
+import { switchAlert } from '@store/alerts';
+import { appForegrounded } from '@store/lifecycle';
+import { serverDataDeletionQueued } from '@store/outbox';
+
+import { at } from '../../core/test/support/bundles.ts';
+import { alertAt, mockInstallServer } from './support/installServer';
+import { launchStore } from './support/launchStore';
+import { mockNotifications } from './support/notifications';
+import { pass, resetPhone } from './support/phone';
+import { storePlace } from './support/places';
+
+jest.mock('@background/channel', () => ({
+  pushChannel: require('@background/localChannel').createLocalChannel(),
+}));
+
+let system;
+let server;
+let store;
+
+beforeEach(async () => {
+  await resetPhone(at('07:10'));
+  system = mockNotifications();
+  system.permission = 'granted';
+  server = mockInstallServer();
+  await storePlace();
+  store = await launchStore();
+  store.dispatch(switchAlert('rainNow', true));
+  await pass();
+});
+afterEach(() => store.close());
+
+test('its token goes to the server, and again when it changes', async () => {
+  expect(server.prefs.pushToken).toBe(LOCAL_TOKEN);
+  const getToken = jest
+    .spyOn(pushChannel, 'getToken')
+    .mockResolvedValue('renewed');
+  store.dispatch(appForegrounded());
+  await pass();
+  getToken.mockRestore();
+  expect(server.prefs.pushToken).toBe('renewed');
+});
+
+test('a message is shown, but not while a deletion is queued', async () => {
+  await pushChannel.fire(alertAt(Date.now()));
+  server.fault = 'refuses';
+  store.dispatch(serverDataDeletionQueued());
+  await pass();
+  await pushChannel.fire(
+    alertAt(Date.now(), { id: 'rain:later', body: 'Later' })
+  );
+  expect(system.shown.map(({ body }) => body)).toEqual(['Take an umbrella.']);
+});

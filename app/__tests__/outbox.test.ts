@@ -1,0 +1,248 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  selectAlertChoices,
+  summaryTimeChosen,
+  switchAlert,
+} from '@store/alerts';
+import { appForegrounded, connectivityChanged } from '@store/lifecycle';
+import { regionChosen } from '@store/location';
+import {
+  selectPending,
+  serverDataDeletionQueued,
+  statsDeletionQueued,
+} from '@store/outbox';
+import { LATE_LANDING } from '@store/outbox/slice';
+import { ALERT_TOGGLES, MINUTE } from '@weather-prep/core';
+import fc from 'fast-check';
+
+import { at } from '../../core/test/support/bundles.ts';
+import { mockInstallServer } from './support/installServer';
+import { launchStore } from './support/launchStore';
+import { mockNotifications } from './support/notifications';
+import { pass, resetPhone, setLanguage, setOnline } from './support/phone';
+import { GANGNAM, HAEUNDAE, placeWithCode, storePlace } from './support/places';
+
+const TIMEOUT = 10_000;
+
+let server;
+let store;
+
+const start = async () => {
+  await resetPhone(at('07:10'));
+  jest.clearAllTimers();
+  mockNotifications();
+  server = mockInstallServer();
+  await storePlace();
+  store = await launchStore();
+};
+const run = async (action) => {
+  store.dispatch(action);
+  await pass();
+};
+const relaunch = async () => {
+  await store.close();
+  store = await launchStore();
+};
+const connect = async (online) => {
+  await setOnline(online);
+  await run(connectivityChanged(online));
+};
+const pending = (kind) => selectPending(store.getState(), kind);
+
+beforeEach(start);
+afterEach(() => store.close());
+
+test('the first toggle sends the spec’s preferences, with no coordinate', async () => {
+  await run(switchAlert('rainNow', true));
+  expect(server.prefs).toEqual({
+    installId: await AsyncStorage.getItem('installId'),
+    summary: false,
+    summaryTime: '07:00',
+    rainNow: true,
+    heavyRain: false,
+    heavySnow: false,
+    heatWave: false,
+    coldWave: false,
+    regionCode: GANGNAM,
+    lat: null,
+    lon: null,
+    tz: 'Asia/Seoul',
+    pushToken: null,
+    locale: 'en',
+  });
+});
+
+test('a change of region or language is one PUT, and a relaunch is none', async () => {
+  await run(switchAlert('rainNow', true));
+  await run(regionChosen(placeWithCode(HAEUNDAE)));
+  expect(server.writes()).toHaveLength(2);
+  setLanguage('ko');
+  await run(appForegrounded());
+  await relaunch();
+  expect(server.writes()).toHaveLength(3);
+  expect(server.prefs).toMatchObject({ regionCode: HAEUNDAE, locale: 'ko' });
+});
+
+test('with every alert off, the server hears of that and of nothing after it', async () => {
+  await run(summaryTimeChosen('08:30'));
+  expect(server.writes()).toEqual([]);
+  await run(switchAlert('rainNow', true));
+  await run(switchAlert('rainNow', false));
+  await run(regionChosen(placeWithCode(HAEUNDAE)));
+  expect(server.writes()).toHaveLength(2);
+  expect(server.prefs).toMatchObject({ rainNow: false, regionCode: GANGNAM });
+});
+
+test('deleting drops a queued PUT, and a later change of region makes no record', async () => {
+  await connect(false);
+  await run(switchAlert('summary', true));
+  await run(serverDataDeletionQueued());
+  expect(pending('deleteInstall')).toBe('failed');
+  await setOnline(true);
+  server.backend.requests.length = 0;
+  await relaunch();
+  await run(regionChosen(placeWithCode(HAEUNDAE)));
+  expect(server.writes()).toEqual(['DELETE install']);
+  expect(pending('deleteInstall')).toBeNull();
+});
+
+test('a queued deletion goes before the alerts turned on after it', async () => {
+  await run(switchAlert('rainNow', true));
+  await connect(false);
+  await run(serverDataDeletionQueued());
+  await run(switchAlert('summary', true));
+  server.backend.requests.length = 0;
+  await connect(true);
+  expect(server.writes()).toEqual(['DELETE install', 'PUT alert-prefs']);
+  expect(server.prefs).toMatchObject({ summary: true, rainNow: false });
+});
+
+test('a deletion waits for the PUT in flight, and is repeated at launch if that timed out', async () => {
+  server.fault = 2 * TIMEOUT;
+  await run(switchAlert('summary', true));
+  server.fault = null;
+  await run(serverDataDeletionQueued());
+  expect(server.writes()).toEqual(['PUT alert-prefs']);
+
+  await pass(2 * TIMEOUT);
+  expect(server.writes()).toEqual(['PUT alert-prefs', 'DELETE install']);
+  expect(server.prefs).not.toBeNull();
+  await relaunch();
+  expect(server.prefs).toBeNull();
+});
+
+test.each(['refuses', 'portal'])(
+  'a deletion stays queued when the answer is "%s", and is retried within a minute',
+  async (fault) => {
+    await run(switchAlert('summary', true));
+    server.fault = fault;
+    await run(serverDataDeletionQueued());
+    expect(pending('deleteInstall')).toBe('failed');
+    server.fault = null;
+    await pass(MINUTE);
+    expect(server.prefs).toBeNull();
+  }
+);
+
+test('preferences that the server refuses do not hold up a deletion of statistics', async () => {
+  const accept = server.backend.other;
+  server.backend.other = (request) =>
+    request.method === 'PUT'
+      ? new Response(null, { status: 400 })
+      : accept(request);
+  await run(switchAlert('summary', true));
+  await run(statsDeletionQueued());
+  expect([pending('putPrefs'), pending('deleteStats')]).toEqual([
+    'failed',
+    null,
+  ]);
+});
+
+test('the id, the toggles and the queue survive a damaged cache', async () => {
+  await connect(false);
+  await run(switchAlert('summary', true));
+  const id = await AsyncStorage.getItem('installId');
+  await store.close();
+  await AsyncStorage.setItem('persist:forecast', '{"cache":"[{');
+  await AsyncStorage.setItem('alertLedger', '\u0000');
+  await setOnline(true);
+  store = await launchStore();
+  expect(server.prefs).toMatchObject({ installId: id, summary: true });
+});
+
+test('in any order of events, the server ends up with the last intent', async () => {
+  const only = (type) => fc.constant({ type });
+  const step = (type, value) => fc.record({ type: fc.constant(type), value });
+  const toggling = step(
+    'toggle',
+    fc.constantFrom(...ALERT_TOGGLES.slice(0, 3))
+  );
+  const steps = fc.array(
+    fc.oneof(
+      toggling,
+      toggling,
+      only('delete'),
+      only('relaunch'),
+      step('region', fc.constantFrom(GANGNAM, HAEUNDAE)),
+      step('time', fc.constantFrom('06:30', '07:00', '21:15')),
+      step('online', fc.boolean()),
+      step('fault', fc.constantFrom(null, null, 'refuses', 'losesReplies')),
+      step('fault', fc.constantFrom(TIMEOUT + 1, MINUTE, LATE_LANDING - 1)),
+      step('wait', fc.constantFrom(TIMEOUT, MINUTE, LATE_LANDING))
+    ),
+    { maxLength: 25, size: 'max' }
+  );
+  const allOff = Object.fromEntries(ALERT_TOGGLES.map((name) => [name, false]));
+
+  const property = fc.asyncProperty(steps, async (script) => {
+    await store.close();
+    await start();
+    const intent = {
+      toggles: allOff,
+      regionCode: GANGNAM,
+      summaryTime: '07:00',
+    };
+    let wantsRecord = false;
+    const puts = () =>
+      server.writes().filter((call) => call.startsWith('PUT')).length;
+
+    const perform = {
+      toggle: (name) => {
+        intent.toggles = { ...intent.toggles, [name]: !intent.toggles[name] };
+        wantsRecord = true;
+        return run(switchAlert(name, intent.toggles[name]));
+      },
+      delete: () => {
+        intent.toggles = allOff;
+        wantsRecord = false;
+        return run(serverDataDeletionQueued());
+      },
+      region: (code) =>
+        run(regionChosen(placeWithCode((intent.regionCode = code)))),
+      time: (time) => run(summaryTimeChosen((intent.summaryTime = time))),
+      fault: (fault) => (server.fault = fault),
+      online: connect,
+      wait: pass,
+      relaunch,
+    };
+    const recovery = [
+      { type: 'fault', value: null },
+      { type: 'online', value: true },
+      { type: 'wait', value: LATE_LANDING + 2 * MINUTE },
+    ];
+    for (const { type, value } of [...script, ...recovery]) {
+      const before = puts();
+      await perform[type](value);
+      if (!wantsRecord) expect(puts()).toBe(before);
+    }
+
+    const { toggles, ...rest } = intent;
+    expect(store.select(selectAlertChoices).toggles).toEqual(toggles);
+    if (!wantsRecord) expect(server.prefs).toBeNull();
+    else if (!Object.values(toggles).includes(true))
+      expect(server.prefs).toMatchObject(allOff);
+    else expect(server.prefs).toMatchObject({ ...toggles, ...rest });
+    expect(store.getState().alerts.outbox.entries).toEqual([]);
+  });
+  await fc.assert(property, { seed: 20270106, numRuns: 80 });
+});

@@ -1,0 +1,107 @@
+import { appBackgrounded, connectivityChanged } from '@store/lifecycle';
+import { statsDeletionQueued } from '@store/outbox';
+import { EVENTS_WAIT } from '@store/outbox/effects';
+import { LATE_LANDING } from '@store/outbox/slice';
+import { consentChanged, recordEvent, selectStatsConsent } from '@store/stats';
+import { koreaIso, MINUTE, MOST_EVENTS_IN_BATCH } from '@weather-prep/core';
+
+import { at } from '../../core/test/support/bundles.ts';
+import { mockInstallServer } from './support/installServer';
+import { launchStore } from './support/launchStore';
+import { pass, resetPhone, setOnline, storeSlice } from './support/phone';
+import { storePlace } from './support/places';
+
+let server;
+let store;
+
+const record = (count = 1, name = 'item_packed') => {
+  for (let done = 0; done < count; done++) store.dispatch(recordEvent(name));
+};
+const connect = async (online) => {
+  await setOnline(online);
+  store.dispatch(connectivityChanged(online));
+};
+const sent = () => server.events.map(({ name }) => name);
+
+beforeEach(async () => {
+  await resetPhone(at('07:10'));
+  server = mockInstallServer();
+  await storePlace();
+  store = await launchStore();
+});
+afterEach(() => store.close());
+
+test('nothing from before consent is sent, and an event is only a name and a time', async () => {
+  record(3, 'evidence_opened');
+  store.dispatch(consentChanged(true));
+  const now = Date.now();
+  record();
+  await pass(EVENTS_WAIT);
+  expect(JSON.parse(server.backend.requests.at(-1).body)).toEqual({
+    installId: expect.any(String),
+    events: [{ name: 'item_packed', at: koreaIso(now) }],
+  });
+});
+
+test('withdrawing consent empties the buffer for good', async () => {
+  store.dispatch(consentChanged(true));
+  await connect(false);
+  record(5);
+  await pass(EVENTS_WAIT);
+  store.dispatch(consentChanged(false));
+  await connect(true);
+  await pass(MINUTE);
+  store.dispatch(consentChanged(true));
+  store.dispatch(appBackgrounded());
+  await pass(MINUTE);
+  expect(sent()).toEqual([]);
+});
+
+test('a full buffer keeps the newest events until the network is back', async () => {
+  store.dispatch(consentChanged(true));
+  await connect(false);
+  record(MOST_EVENTS_IN_BATCH);
+  record(1, 'week_viewed');
+  await pass(EVENTS_WAIT);
+  await connect(true);
+  await pass(EVENTS_WAIT);
+  expect(sent()).toHaveLength(MOST_EVENTS_IN_BATCH);
+  expect(sent().at(-1)).toBe('week_viewed');
+});
+
+test('leaving the app sends the buffer at once, and only once', async () => {
+  store.dispatch(consentChanged(true));
+  record(2);
+  store.dispatch(appBackgrounded());
+  await pass();
+  expect(sent()).toHaveLength(2);
+  await pass(MINUTE);
+  expect(sent()).toHaveLength(2);
+});
+
+test('a deletion request takes the buffer with it, and a batch that lands late', async () => {
+  store.dispatch(consentChanged(true));
+  server.fault = MINUTE;
+  record(2);
+  await pass(EVENTS_WAIT);
+  server.fault = null;
+  record(2);
+  store.dispatch(statsDeletionQueued());
+  await pass(MINUTE);
+  expect(sent()).toHaveLength(2);
+  await pass(LATE_LANDING);
+  expect(sent()).toEqual([]);
+});
+
+test('damaged consent counts as none, whatever is buffered', async () => {
+  await store.close();
+  await storeSlice('stats', {
+    consent: 'yes',
+    events: [{ serial: 1, name: 'app_opened', at: Date.now() }],
+  });
+  store = await launchStore();
+  store.dispatch(appBackgrounded());
+  await pass(MINUTE);
+  expect(store.select(selectStatsConsent)).toBe(false);
+  expect(server.writes()).toEqual([]);
+});
