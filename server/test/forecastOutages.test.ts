@@ -126,7 +126,7 @@ test('a reply that misses the deadline serves the next request', async (t) => {
   await assert.rejects(rig.bundle(), { name: 'ForecastUnavailableError' });
   const patient = await rig.startService({}, PATIENT);
   assert.deepEqual((await patient.bundleFor(GANGNAM, 'visitor')).missing, []);
-  assert.equal(rig.standin.calls('getUVIdxV5'), 1);
+  assert.equal(rig.standin.calls('getPwnCd'), 1);
 });
 
 test('the last good copy keeps its own stamp while it is valid, and not a second longer', async (t) => {

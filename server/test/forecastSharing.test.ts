@@ -69,10 +69,10 @@ for (const engine of ENGINES) {
 
     test('one server’s failure makes the others wait too', async (t) => {
       const rig = await forecastRig(t, START);
-      rig.standin.fail('lifeIndex', 'blocked');
+      rig.standin.fail('warnings', 'blocked');
       await rig.bundle();
       await (await rig.startService()).bundleFor(GANGNAM, 'visitor');
-      assert.equal(rig.standin.calls('lifeIndex'), 1);
+      assert.equal(rig.standin.calls('warnings'), 1);
     });
 
     test('the claim of a server that was killed runs out', async (t) => {

@@ -86,3 +86,17 @@ test('paging follows full pages, trusts rows over a count of 0, and has a limit'
   assert.equal(await read(10, 0), 10);
   assert.equal(await read(5000, 1e15), 80);
 });
+
+test('pages asked for ahead may be past the end, but one that is needed must arrive', async () => {
+  const ask =
+    (totalCount) =>
+    async ({ pageNo }) => {
+      if (pageNo > 2) throw new Error('no such page');
+      return { rows: [{ pageNo }], totalCount };
+    };
+  assert.deepEqual(await askAllPages(ask(2), {}, 1, 4), [
+    { pageNo: 1 },
+    { pageNo: 2 },
+  ]);
+  await assert.rejects(askAllPages(ask(3), {}, 1, 4), /no such page/);
+});

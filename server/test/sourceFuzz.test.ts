@@ -45,7 +45,7 @@ const soundReplies = async () => {
   for (const feed of feeds) {
     copies[feed.name] = await copyOf(feed, async (query) => {
       const page = await gateway.call(feed.operation, query);
-      rows[feed.name] = page.rows;
+      if (query.pageNo === 1) rows[feed.name] = page.rows;
       return page;
     });
   }

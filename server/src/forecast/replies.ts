@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import type { OutgoingHttpHeaders } from 'node:http';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
 
@@ -7,12 +8,21 @@ import { type Instant, MINUTE, type Region } from '@weather-prep/core';
 
 import type { ForecastService } from './contract.ts';
 
-/** A bundle as it goes on the wire. */
+export interface WireReply {
+  status: number;
+  headers: OutgoingHttpHeaders;
+  /** A byte to a character: Node sends such a string in one piece with the headers. */
+  body: string;
+}
+
+/** A bundle in each form that it takes on the wire. */
 export interface EncodedBundle {
   /** Quoted, and without the weak marker. */
   tag: string;
-  json: Buffer;
-  gzip: Buffer;
+  /** Made on first use, since phones always take gzip. */
+  plain(): WireReply;
+  gzip: WireReply;
+  unchanged: WireReply;
 }
 
 export interface Replies {
@@ -22,42 +32,64 @@ export interface Replies {
   make(regionCode: string, region: Region): Promise<EncodedBundle>;
 }
 
-const MOST_BYTES_KEPT = 48 * 1024 * 1024;
-/** zlib returns a view of its chunk, which would otherwise pin 16 KB for 2. */
-const GZIP_OPTIONS = { chunkSize: 3072 };
+/** Room for the whole region table. */
+const MOST_REPLIES_KEPT = 4000;
+
+const encode = (text: string, previous?: EncodedBundle): EncodedBundle => {
+  const tag = `"${createHash('sha1').update(text).digest('base64url')}"`;
+  if (previous?.tag === tag) return previous;
+  // Weak, because the one tag stands for both encodings.
+  const caching = {
+    etag: `W/${tag}`,
+    'cache-control': 'no-cache',
+    vary: 'accept-encoding',
+  };
+  const whole = (body: Buffer, encoding?: OutgoingHttpHeaders): WireReply => ({
+    status: 200,
+    headers: {
+      ...caching,
+      ...encoding,
+      'content-type': 'application/json; charset=utf-8',
+      'content-length': String(body.length),
+    },
+    body: body.toString('latin1'),
+  });
+  const gzip = whole(gzipSync(text), { 'content-encoding': 'gzip' });
+  let plain: WireReply | undefined;
+  return {
+    tag,
+    gzip,
+    plain: () =>
+      (plain ??= whole(gunzipSync(Buffer.from(gzip.body, 'latin1')))),
+    unchanged: { status: 304, headers: caching, body: '' },
+  };
+};
 
 /** Issues come out, hours turn and stamps run out only on whole minutes, so a reply holds for its minute. */
 export const createReplies = (
   forecast: ForecastService,
   now: () => Instant
 ): Replies => {
-  const kept = new LRUCache<string, EncodedBundle & { minute: number }>({
-    maxSize: MOST_BYTES_KEPT,
-    sizeCalculation: ({ json, gzip }) => json.length + gzip.length,
+  const kept = new LRUCache<
+    string,
+    { minute: number | null; reply: EncodedBundle }
+  >({
+    max: MOST_REPLIES_KEPT,
   });
   const thisMinute = (): number => Math.floor(now() / MINUTE);
 
-  const encode = (text: string, previous?: EncodedBundle): EncodedBundle => {
-    const tag = `"${createHash('sha1').update(text).digest('base64url')}"`;
-    if (previous?.tag === tag) return previous;
-    const json = Buffer.from(text);
-    return { tag, json, gzip: gzipSync(json, GZIP_OPTIONS) };
-  };
-
   return {
     ready(regionCode) {
-      const reply = kept.get(regionCode);
-      return reply?.minute === thisMinute() ? reply : undefined;
+      const made = kept.get(regionCode);
+      return made?.minute === thisMinute() ? made.reply : undefined;
     },
 
     async make(regionCode, region) {
       const minute = thisMinute();
       const { bundle, settled } = await forecast.answerFor(region);
-      const reply = encode(
-        JSON.stringify({ ...bundle, regionCode }),
-        kept.get(regionCode)
-      );
-      kept.set(regionCode, { ...reply, minute: settled ? minute : NaN });
+      const text = JSON.stringify({ ...bundle, regionCode });
+      const reply = encode(text, kept.get(regionCode)?.reply);
+      kept.set(regionCode, { minute: settled ? minute : null, reply });
       return reply;
     },
   };

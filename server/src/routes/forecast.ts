@@ -1,3 +1,5 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import * as v from 'valibot';
@@ -13,30 +15,30 @@ import {
   type ForecastService,
   ForecastUnavailableError,
 } from '../forecast/contract.ts';
-import { createReplies, type EncodedBundle } from '../forecast/replies.ts';
+import {
+  createReplies,
+  type EncodedBundle,
+  type WireReply,
+} from '../forecast/replies.ts';
 import type { Api } from './api.ts';
 import { Problem } from './problem.ts';
 
 const ENCODINGS = ['gzip'];
 
-const send = (
-  reply: FastifyReply,
-  { tag, json, gzip }: EncodedBundle
-): void => {
-  const { headers } = reply.request;
-  // Weak, because the one tag stands for both encodings.
-  reply.headers({
-    etag: `W/${tag}`,
-    'cache-control': 'no-cache',
-    vary: 'accept-encoding',
-  });
-  if (headers['if-none-match']?.includes(tag)) {
-    reply.code(304).send();
-    return;
-  }
-  const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS);
-  if (encoding) reply.header('content-encoding', encoding);
-  reply.type('application/json; charset=utf-8').send(encoding ? gzip : json);
+const formFor = (
+  asked: IncomingHttpHeaders,
+  bundle: EncodedBundle
+): WireReply => {
+  if (asked['if-none-match']?.includes(bundle.tag)) return bundle.unchanged;
+  return negotiate(asked['accept-encoding'] ?? '', ENCODINGS)
+    ? bundle.gzip
+    : bundle.plain();
+};
+
+/** Headers and body are ready-made, so Fastify has nothing to add. */
+const send = (reply: FastifyReply, bundle: EncodedBundle): void => {
+  const { status, headers, body } = formFor(reply.request.raw.headers, bundle);
+  reply.hijack().raw.writeHead(status, headers).end(body, 'latin1');
 };
 
 export const forecastRoutes = (

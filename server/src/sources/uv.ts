@@ -4,12 +4,17 @@ import type { Row } from './envelope.ts';
 import { ProviderError } from './failure.ts';
 import { type Feed, type Issue, NATION } from './feed.ts';
 import { askAllPages } from './paging.ts';
+import { dueIssue } from './schedule.ts';
 import { commonestTime, figureOf, textOf, timeOf } from './values.ts';
 
 /** For each area code, the index of each three-hour step from the issue time. */
 export type UvTable = Record<string, (number | null)[]>;
 
 const STEP = 3 * HOUR;
+// Reports differ on whether every step has an issue or only 06 and 18 do.
+const SCHEDULE = { first: 0, every: STEP, delay: 30 * MINUTE };
+/** About 3,850 areas. */
+const USUAL_PAGES = 4;
 const STEP_FIELDS = Array.from({ length: 26 }, (_, step) => `h${step * 3}`);
 
 const issueTimeOf = (row: Row): Instant | null =>
@@ -41,12 +46,15 @@ export const uvFeed: Feed<UvTable> = {
   name: 'uv',
   subject: NATION,
   operation: { provider: 'kma', path: 'LivingWthrIdxServiceV5/getUVIdxV5' },
-  // Reports differ on whether every slot has an issue or only 06 and 18 do.
-  schedule: { first: 0, every: STEP, delay: 30 * MINUTE },
+  schedule: SCHEDULE,
   stepsBack: 4,
   validFor: 13 * HOUR,
-  async read(ask, issue) {
+  async read(ask, issue, { held, now }) {
     const query = { areaNo: '', time: formatKorea(issue, 'YYYYMMDDHH') };
-    return parseUv(await askAllPages(ask, query, 1000));
+    // A new server's first user is waiting, and has no older copy to fall back on.
+    const isFirst = !held && issue === dueIssue(SCHEDULE, now);
+    return parseUv(
+      await askAllPages(ask, query, 1000, isFirst ? USUAL_PAGES : 1)
+    );
   },
 };
