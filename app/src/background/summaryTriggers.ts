@@ -8,6 +8,7 @@ import {
   koreaDate,
   startOfKoreaDay,
   summaryAlert,
+  summaryId,
   translator,
 } from '@weather-prep/core';
 import type { ForecastBundle, Instant } from '@weather-prep/core';
@@ -103,7 +104,7 @@ export const armSummaries = async (
   const now = Date.now();
   for (let day = 0; day < DAYS_ARMED; day++) {
     const at = dueOn(now + day * DAY, subscription);
-    const id = `summary:${koreaDate(at)}`;
+    const id = summaryId(at);
     if (ledger.shown[id]) continue;
     if (canArm(at)) {
       await arm(ledger, id, triggerFor(subscription, bundle, at));

@@ -6,11 +6,14 @@ import { judgeDay } from '../rules/judge.ts';
 import { neededInOrder } from '../rules/order.ts';
 import { TOMORROW_FROM_HOUR } from '../rules/thresholds.ts';
 import type { ItemVerdict } from '../rules/verdict.ts';
-import { type Instant, koreaHour } from '../time.ts';
+import { type Instant, koreaDate, koreaHour } from '../time.ts';
 import { itemLabel, listOf } from '../wording/names.ts';
 import { missingTopics } from '../wording/reason.ts';
 import { summaryLine } from '../wording/summary.ts';
 import { translator } from '../wording/translator.ts';
+
+/** The server's summary and the phone's trigger share it, so that a day has only one. */
+export const summaryId = (at: Instant): string => `summary:${koreaDate(at)}`;
 
 const hasFigures = (verdicts: ItemVerdict[]): boolean =>
   verdicts.some(({ inputs }) => Object.keys(inputs).length > 0);

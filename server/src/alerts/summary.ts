@@ -1,11 +1,11 @@
 import {
   DAY,
   type Instant,
-  koreaDate,
   MINUTE,
   type Region,
   startOfKoreaDay,
   summaryAlert,
+  summaryId,
 } from '@weather-prep/core';
 import { placeOf } from '@weather-prep/core/regions';
 
@@ -35,7 +35,7 @@ export const sendSummaries = async (
   if (!minutes.some((minute) => minute >= first && minute <= last)) return 0;
 
   return fanOut(context, {
-    alertId: `summary:${koreaDate(now)}`,
+    alertId: summaryId(now),
     kind: 'summary',
     regionCode: region.code,
     audience: choseSummaryBetween(first, last),
