@@ -13,6 +13,7 @@ import { GANGNAM, placeWithCode } from './support/places';
 const NOW = Date.parse('2027-05-12T07:10:00+09:00');
 const realFetch = fetch;
 let backend;
+let exited;
 let url;
 
 beforeAll(async () => {
@@ -21,7 +22,9 @@ beforeAll(async () => {
     ['afternoon-rain', String(NOW)],
     { execArgv: ['--import', 'tsx'] }
   );
-  [url] = await once(backend, 'message');
+  exited = once(backend, 'exit');
+  [url] = await Promise.race([once(backend, 'message'), exited]);
+  if (!backend.connected) throw new Error('The backend did not start.');
   globalThis.fetch = (address, init) =>
     realFetch(address.replace(BACKEND_URL, url), init);
   setLanguage('en');
@@ -29,8 +32,8 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  backend.disconnect();
-  await once(backend, 'exit');
+  if (backend.connected) backend.disconnect();
+  await exited;
 });
 
 test('a medium widget, once added and refreshed, shows the temperature, feels-like and needed items', async () => {

@@ -45,8 +45,8 @@ const GRAMMARS = {
 
 /** A function from source text to its syntax tree. */
 export const parserFor = async (language) => {
-  // Optimising the Swift grammar takes V8 several times longer than these few files take to parse.
-  setFlagsFromString('--liftoff-only');
+  // Optimising the Swift grammar takes V8 seconds on Node 20, and crashes it on Node 24.
+  setFlagsFromString('--no-wasm-tier-up --no-wasm-dynamic-tiering');
   await Parser.init();
   const parser = new Parser();
   parser.setLanguage(
