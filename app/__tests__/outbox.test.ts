@@ -114,7 +114,19 @@ test('a queued deletion goes before the alerts turned on after it', async () => 
   server.backend.requests.length = 0;
   await connect(true);
   expect(server.writes()).toEqual(['DELETE install', 'PUT alert-prefs']);
+  await relaunch();
+  expect(server.writes().slice(2)).toEqual(['PUT alert-prefs']);
   expect(server.prefs).toMatchObject({ summary: true, rainNow: false });
+});
+
+test('alerts turned on after a deletion wait while it is refused', async () => {
+  server.fault = 'refusesDeletions';
+  await run(serverDataDeletionQueued());
+  await run(switchAlert('summary', true));
+  expect(server.prefs).toBeNull();
+  server.fault = null;
+  await pass(MINUTE);
+  expect(server.prefs.summary).toBe(true);
 });
 
 test('a deletion waits for the PUT in flight, and is repeated at launch if that timed out', async () => {
@@ -186,7 +198,10 @@ test('in any order of events, the server ends up with the last intent', async ()
       step('region', fc.constantFrom(GANGNAM, HAEUNDAE)),
       step('time', fc.constantFrom('06:30', '07:00', '21:15')),
       step('online', fc.boolean()),
-      step('fault', fc.constantFrom(null, null, 'refuses', 'losesReplies')),
+      step(
+        'fault',
+        fc.constantFrom(null, 'refuses', 'refusesDeletions', 'losesReplies')
+      ),
       step('fault', fc.constantFrom(TIMEOUT + 1, MINUTE, LATE_LANDING - 1)),
       step('wait', fc.constantFrom(TIMEOUT, MINUTE, LATE_LANDING))
     ),

@@ -19,7 +19,7 @@ export const alertAt = (now: number, fields = {}) => ({
   ...fields,
 });
 
-/** `fault` is null, 'refuses', 'portal', 'losesReplies', or the milliseconds after which a request lands unanswered. */
+/** `fault` is null, 'refuses', 'refusesDeletions', 'portal', 'losesReplies', or the milliseconds after which a request lands unanswered. */
 export const mockInstallServer = () => {
   const backend = mockBackend();
   const server = {
@@ -59,7 +59,10 @@ export const mockInstallServer = () => {
   backend.other = (request) => {
     const { fault } = server;
     if (fault === null) return handle(request);
-    if (fault === 'refuses') return json({}, { status: 503 });
+    if (fault === 'refusesDeletions' && request.method !== 'DELETE')
+      return handle(request);
+    if (fault === 'refuses' || fault === 'refusesDeletions')
+      return json({}, { status: 503 });
     if (fault === 'portal') {
       return new Response('<html>Sign in</html>', {
         headers: { 'Content-Type': 'text/html' },
