@@ -3,6 +3,16 @@ const AT_0830_IN_KOREA = Date.parse('2026-12-31T23:30:00Z');
 const AT_0700_IN_KOREA = Date.parse('2026-12-31T22:00:00Z');
 const PICKER = '../../node_modules/@react-native-community/datetimepicker/src';
 
+/** Jest finds only iOS files. `virtual` is for those with no iOS twin: on the others it loses to a cached path. */
+const resolveTo = (OS: string, files: string[], options = {}) =>
+  files.forEach((file) =>
+    jest.doMock(
+      `${PICKER}/${file}`,
+      () => jest.requireActual(`${PICKER}/${file}.${OS}`),
+      options
+    )
+  );
+
 const openOn = (OS: string) => {
   require('react-native').Platform.OS = OS;
   jest.doMock(
@@ -55,22 +65,14 @@ test('Android’s dialog opens and answers in Korea’s zone', async () => {
   ]) {
     jest.doMock(`${PICKER}/specs/NativeModule${spec}`, () => dialog);
   }
-  // Jest resolves iOS files by default.
-  for (const file of [
+  resolveTo('android', [
     'picker',
-    'DateTimePickerAndroid',
     'datetimepicker',
-    'timepicker',
-    'datepicker',
+    'DateTimePickerAndroid',
     'materialtimepicker',
     'materialdatepicker',
-  ]) {
-    jest.doMock(
-      `${PICKER}/${file}`,
-      () => jest.requireActual(`${PICKER}/${file}.android`),
-      { virtual: true }
-    );
-  }
+  ]);
+  resolveTo('android', ['timepicker', 'datepicker'], { virtual: true });
 
   const { act, onPick } = openOn('android');
   await act(async () => {});
@@ -87,13 +89,7 @@ test('Android’s dialog opens and answers in Korea’s zone', async () => {
 });
 
 test('iOS’s wheel follows the app’s theme, and answers in Korea’s zone on Save', () => {
-  for (const file of ['picker', 'datetimepicker']) {
-    jest.doMock(
-      `${PICKER}/${file}`,
-      () => jest.requireActual(`${PICKER}/${file}.ios`),
-      { virtual: true }
-    );
-  }
+  resolveTo('ios', ['picker', 'datetimepicker']);
   const { view, fireEvent, onPick } = openOn('ios');
   const wheel = view.getByTestId('time-picker');
   expect(wheel.props).toMatchObject({

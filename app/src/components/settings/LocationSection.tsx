@@ -8,6 +8,7 @@ import {
   selectLocationMode,
   selectPlace,
 } from '@store/location';
+import type { Place } from '@weather-prep/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,6 +25,10 @@ export const LocationSection = (): ReactElement => {
   const mode = useAppSelector(selectLocationMode);
   const place = useAppSelector(selectPlace);
 
+  const fullName = ({ name, parent }: Place): string =>
+    parent[lang]
+      ? t('places:picker.path', { name: name[lang], parent: parent[lang] })
+      : name[lang];
   const openPicker = (): void => navigation.navigate('RegionPicker');
   return (
     <Section title={t('location.title')}>
@@ -46,8 +51,7 @@ export const LocationSection = (): ReactElement => {
       <Row
         testID="change-region"
         label={t('location.region')}
-        hint={place?.parent[lang]}
-        value={place?.name[lang] ?? t('places:chooseRegion')}
+        value={place ? fullName(place) : t('places:chooseRegion')}
         onPress={openPicker}
       />
     </Section>
