@@ -493,6 +493,16 @@ describe('staleness', () => {
     assert.ok(verdicts.every(({ expired }) => expired));
   });
 
+  test("of last night's dust reading ends its say, though it was valid past midnight", () => {
+    const bundle = bundleAt(at('23:10'), { current: { pm25: 58 } });
+    assert.deepEqual(
+      ['00:30', '07:00'].map(
+        (clock) => verdictOf('mask', bundle, at(clock, 1)).level
+      ),
+      ['needed', 'unknown']
+    );
+  });
+
   test('of a month leaves six expired unknowns', () => {
     const verdicts = judgeDay(bundleAt(now), at('07:00', 30));
     assert.deepEqual(

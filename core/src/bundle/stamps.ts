@@ -40,6 +40,8 @@ export const speaksOfToday = (
   now: Instant
 ): boolean => {
   const stamp = stampOf(bundle, product);
-  const lastGood = Date.parse(stamp?.validUntil ?? bundle.fetchedAt);
-  return lastGood >= now || isSameKoreaDay(lastGood, now);
+  return (
+    (stamp !== undefined && !isExpired(stamp, now)) ||
+    isSameKoreaDay(Date.parse(stamp?.issuedAt ?? bundle.fetchedAt), now)
+  );
 };
