@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import {
+  activeWarnings,
   DAY,
   explain,
   glimpseOf,
@@ -151,6 +152,17 @@ test("the figures that Evidence prints give Evidence's verdict", () => {
         HEIGHT[verdict.level]
       );
     }
+  });
+});
+
+test('the summary never passes over an umbrella that cannot be told, nor reassures under a warning', () => {
+  check(300, situations, ({ bundle, now }) => {
+    const summary = summaryLine('en', bundle, now);
+    const [umbrella] = judgeDay(bundle, now);
+    if (umbrella.level === 'unknown')
+      assert.match(summary, /Rain\b[^.]* data unavailable/);
+    if (activeWarnings(bundle, now).length > 0)
+      assert.doesNotMatch(summary, /Nothing to carry|No .* needed/);
   });
 });
 

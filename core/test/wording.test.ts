@@ -37,6 +37,7 @@ const AFTERNOON_RAIN = {
   current: { tempC: 15, feelsC: 15, yesterdayTempC: 18 },
   hours: { 15: wet(60), 16: wet(70), 17: wet(60) },
 };
+const AMOUNT_FIRST = { hours: { 9: { ...wet(40), precipMm: 3 }, 18: wet(70) } };
 const HOT_SWING = {
   everyHour: { tempC: 24, feelsC: 24 },
   hours: { 15: { tempC: 35, feelsC: 35 } },
@@ -128,7 +129,14 @@ describe('a card says', () => {
       { hours: { 9: wet(60), 23: wet(80) } },
       'Rain on and off 09:00–24:00, up to 80%',
     ],
+    ['umbrella', AMOUNT_FIRST, 'Rain on and off 09:00–19:00, up to 70%'],
     ['umbrella', { current: { sky: 'rain' } }, 'Raining now'],
+    ['water', { current: { tempC: 31 } }, '31° now'],
+    [
+      'mask',
+      { everyHour: { airGrade: 2 } },
+      'If you are sensitive: moderate air is forecast',
+    ],
     [
       'umbrella',
       { everyHour: wet(30, 'overcast') },
@@ -197,6 +205,10 @@ describe('a card says', () => {
       reasonLine('en', verdictOf('umbrella', bundle, now, 5)),
       'Rain in the afternoon, up to 70%'
     );
+    assert.equal(
+      reasonLine('en', verdictOf('mask', bundle, now, 1)),
+      'Air is forecast to be good'
+    );
   });
 });
 
@@ -221,6 +233,41 @@ describe('the summary', () => {
       },
       'Heat wave advisory. Raining now — take an umbrella',
       '폭염주의보가 있어요. 지금 비가 와요. 우산을 챙기세요',
+    ],
+    [
+      AMOUNT_FIRST,
+      'Rain after 9 am — take an umbrella',
+      '오전 9시부터 비가 와요. 우산을 챙기세요',
+    ],
+    [
+      { everyHour: { popPct: null, uvIndex: 5 } },
+      'UV up to 5 — put on sunscreen. Rain data unavailable.',
+      '자외선 지수가 5까지 올라요. 선크림을 바르세요. 강수 자료는 받지 못했어요.',
+    ],
+    [
+      { warnings: [warning('typhoon')] },
+      'Typhoon advisory. Take care outside',
+      '태풍주의보가 있어요. 외출할 때 조심하세요',
+    ],
+    [
+      { ...AIR_DOWN, warnings: [warning('heavyRain')] },
+      'Heavy rain advisory. Take care outside. Dust data unavailable.',
+      '호우주의보가 있어요. 외출할 때 조심하세요. 미세먼지 자료는 받지 못했어요.',
+    ],
+    [
+      { ...HOT_SWING, current: { yesterdayTempC: 21 } },
+      'Hotter than yesterday, up to 35° — carry water',
+      '어제보다 덥고 35°까지 올라요. 물을 챙기세요',
+    ],
+    [
+      { current: { feelsC: 8 } },
+      'Feels as low as 8° — wear a jacket',
+      '체감온도가 8°까지 내려갔어요. 재킷을 입으세요',
+    ],
+    [
+      { current: { yesterdayTempC: 14 } },
+      'Warmer than yesterday. Nothing to carry',
+      '어제보다 포근하네요. 따로 챙길 것이 없어요',
     ],
     [{ current: { pm25: 20 } }, 'Nothing to carry', '따로 챙길 것이 없어요'],
     [
@@ -301,6 +348,17 @@ describe('Evidence', () => {
       conditions[1].finding,
       'Highest 70%, needed from 60%, maybe from 30%'
     );
+  });
+
+  test("calls a later day's extremes its low and high", () => {
+    const bundle = bundleAt(now, { days: { 5: { minC: -4, maxC: 5 } } });
+    const [, swing] = explain(
+      'en',
+      verdictOf('outer', bundle, now, 5),
+      bundle,
+      now
+    ).conditions;
+    assert.equal(swing.origin, 'Low −4.0°, high 5.0° · KMA mid-range forecast');
   });
 
   test('names the air station, as text whatever it holds', () => {

@@ -44,14 +44,15 @@ export const neededInOrder = (
     .filter(({ level }) => level === 'needed')
     .sort((a, b) => importance(a, warnings) - importance(b, warnings));
 
+export const isHotDay = (verdicts: readonly ItemVerdict[]): boolean =>
+  verdicts.some(({ item, level }) => item === 'water' && level === 'needed');
+
 /** For the checklist and the summary: rain that is falling leads, and a thin layer on a hot day trails. */
 export const checklistOrder = (
   verdicts: readonly ItemVerdict[],
   warnings: readonly Warning[]
 ): ItemVerdict[] => {
-  const isHot = verdicts.some(
-    ({ item, level }) => item === 'water' && level === 'needed'
-  );
+  const isHot = isHotDay(verdicts);
   const rank = (verdict: ItemVerdict): number => {
     if (verdict.reasonKey === 'umbrella.rainNow') return -2 * IMPORTANCE.length;
     if (verdict.reasonKey === 'outer.swingC' && isHot) return IMPORTANCE.length;

@@ -89,9 +89,11 @@ const originLine = (
   const products = (ends.length > 0 ? ends : samples).map(({ product }) =>
     sourceName(lang, product)
   );
-  const times = ends.map((sample) =>
+  const endKey = ({ basis }: Sample, index: number): string =>
+    basis === 'day' ? `dayEnd.${index === 0 ? 'low' : 'high'}` : 'end';
+  const times = ends.map((sample, index) =>
     trough
-      ? t('evidence:end', {
+      ? t(`evidence:${endKey(sample, index)}`, {
           value: formatMeasure(lang, 'celsius', sample.value),
           when: whenOf(lang, sample),
         })
@@ -201,14 +203,14 @@ export const explain = (
 /** What changed since an earlier look: "Chance of rain 30% → 70% at 18:00". */
 export const riseLine = (
   lang: Language,
-  { deciding, level }: ItemVerdict,
+  { deciding, level, day }: ItemVerdict,
   before: Glimpse
 ): string => {
   const t = translator(lang);
   const { measure, value, peak } = deciding;
   const isTimed = peak?.basis === 'hour' && measure !== 'swingC';
   return t('evidence:rise', {
-    since: koreaClock(before.at),
+    since: formatStamp(lang, before.at, day),
     was: levelWord(lang, before.level),
     is: levelWord(lang, level),
     measure: measureName(lang, measure),

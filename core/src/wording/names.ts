@@ -1,9 +1,11 @@
 import type { Sky, Warning } from '../model/bundle.ts';
 import type { Language } from '../model/fields.ts';
-import type { Grade } from '../rules/grades.ts';
+import { gradeOf } from '../rules/grades.ts';
+import type { Grade, Scale } from '../rules/grades.ts';
 import { layerOf } from '../rules/layer.ts';
 import type { Item, Measure } from '../rules/thresholds.ts';
 import type { ItemVerdict, Level } from '../rules/verdict.ts';
+import { NO_VALUE } from './figures.ts';
 import { translator } from './translator.ts';
 
 export const itemName = (lang: Language, item: Item): string =>
@@ -21,6 +23,13 @@ export const levelWord = (lang: Language, level: Level): string =>
 
 export const gradeName = (lang: Language, grade: Grade): string =>
   translator(lang)(`grade.${grade}`);
+
+export const gradeWord = (
+  lang: Language,
+  scale: Scale,
+  value: number | null
+): string =>
+  value === null ? NO_VALUE : gradeName(lang, gradeOf(scale, value));
 
 export const skyName = (lang: Language, sky: Sky | null | undefined): string =>
   translator(lang)(`sky.${sky ?? 'unknown'}`);

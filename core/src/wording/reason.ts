@@ -1,7 +1,6 @@
 import { isPrecipitation } from '../model/bundle.ts';
 import type { Language } from '../model/fields.ts';
 import { roundWhole } from '../numbers.ts';
-import { gradeOf } from '../rules/grades.ts';
 import type { Scale } from '../rules/grades.ts';
 import { gapsIn, levelOf } from '../rules/judge.ts';
 import { layerOf } from '../rules/layer.ts';
@@ -10,7 +9,7 @@ import type { Measure } from '../rules/thresholds.ts';
 import type { Condition, ItemVerdict, Sample } from '../rules/verdict.ts';
 import { HOUR, koreaClock, koreaHour } from '../time.ts';
 import { formatMeasure, formatTemp, NO_VALUE } from './figures.ts';
-import { gradeName, listOf, sentenceCase } from './names.ts';
+import { gradeWord, listOf, sentenceCase } from './names.ts';
 import { translator } from './translator.ts';
 
 const GRADED_BY: Partial<Record<Measure, Scale>> = {
@@ -21,15 +20,13 @@ const GRADED_BY: Partial<Record<Measure, Scale>> = {
   airGrade: 'airGrade',
 };
 
-const gradeWord = (
+const measureGrade = (
   lang: Language,
   measure: Measure,
   value: number | null
 ): string => {
   const scale = GRADED_BY[measure];
-  return scale && value !== null
-    ? gradeName(lang, gradeOf(scale, value))
-    : NO_VALUE;
+  return scale ? gradeWord(lang, scale, value) : NO_VALUE;
 };
 
 /** A measure's figure exactly as it was judged. */
@@ -42,7 +39,7 @@ export const exactFigure = (
   if (value == null) return NO_VALUE;
   if (unit === 'flag') return translator(lang)(value ? 'yes' : 'no');
   return unit === 'grade'
-    ? gradeWord(lang, measure, value)
+    ? measureGrade(lang, measure, value)
     : formatMeasure(lang, unit, value);
 };
 
@@ -57,12 +54,24 @@ const shortFigure = (lang: Language, condition: Condition): string => {
     : exactFigure(lang, measure, value);
 };
 
-/** The samples that reach the condition's own level, in time order. */
-export const crossings = (condition: Condition): Sample[] =>
-  condition.samples.filter(
-    ({ value }) =>
-      value !== null && levelOf(condition, value) === condition.level
+/** The samples that reach the verdict's level, in time order. An hour is wet by its chance or by its amount. */
+export const crossings = ({ deciding, conditions }: ItemVerdict): Sample[] => {
+  const samples = conditions
+    .filter(
+      ({ measure }) =>
+        measure === deciding.measure ||
+        (measure === 'precipMm' && deciding.measure === 'popPct')
+    )
+    .flatMap((condition) =>
+      condition.samples.filter(
+        ({ value }) =>
+          value !== null && levelOf(condition, value) === deciding.level
+      )
+    );
+  return [...new Map(samples.map((each) => [each.at, each])).values()].sort(
+    (a, b) => a.at - b.at
   );
+};
 
 const halfOfDay = (first: Sample, last: Sample): string => {
   if (koreaHour(last.at) < 12) return 'morning';
@@ -70,9 +79,9 @@ const halfOfDay = (first: Sample, last: Sample): string => {
 };
 
 /** "15:00–18:00", or "in the afternoon" where the forecast has no hours. */
-const spanOf = (lang: Language, condition: Condition): string => {
+const spanOf = (lang: Language, verdict: ItemVerdict): string => {
   const t = translator(lang);
-  const samples = crossings(condition);
+  const samples = crossings(verdict);
   const [first] = samples;
   const last = samples[samples.length - 1];
   if (!first || !last) return '';
@@ -80,7 +89,7 @@ const spanOf = (lang: Language, condition: Condition): string => {
     return t(`when.${halfOfDay(first, last)}`);
   // The strong-sun hours are known as 10:00–16:00, though the 16:00 hour counts.
   const endsAtSixteen =
-    condition.measure === 'middayUv' &&
+    verdict.deciding.measure === 'middayUv' &&
     last !== first &&
     koreaHour(last.at) === STRONG_SUN_HOURS.last;
   const end = endsAtSixteen ? last.at : last.at + HOUR;
@@ -91,9 +100,9 @@ const spanOf = (lang: Language, condition: Condition): string => {
 };
 
 /** What falls, by name: any snow among the wet hours is said, since it changes the day more. */
-export const fallOf = (condition: Condition): string => {
+export const fallOf = (verdict: ItemVerdict): string => {
   const kinds = new Set(
-    crossings(condition)
+    crossings(verdict)
       .map(({ sky }) => sky)
       .filter(isPrecipitation)
   );
@@ -107,12 +116,12 @@ export const factsOf = (
 ): Record<string, string> => {
   const t = translator(lang);
   const { deciding } = verdict;
-  const fall = fallOf(deciding);
+  const fall = fallOf(verdict);
   return {
     value: shortFigure(lang, deciding),
-    grade: gradeWord(lang, deciding.measure, deciding.value),
+    grade: measureGrade(lang, deciding.measure, deciding.value),
     time: deciding.peak ? koreaClock(deciding.peak.at) : NO_VALUE,
-    span: spanOf(lang, deciding),
+    span: spanOf(lang, verdict),
     fall: t(`fall.${fall}`),
     falls: t(`falls.${fall}`),
     fallingNow: t(`fallingNow.${fall}`),
@@ -134,12 +143,18 @@ export const missingTopics = (
   ]);
 };
 
-const notNeededKey = ({ item, deciding, conditions }: ItemVerdict): string => {
+const notNeededKey = ({
+  item,
+  deciding,
+  conditions,
+  isToday,
+}: ItemVerdict): string => {
   if (
     deciding.value === null ||
     (deciding.value === 0 && deciding.measure === 'uvIndex')
   )
     return `no.${item}Over`;
+  if (item === 'mask' && !isToday) return 'fired.airGrade';
   if (item === 'mask' && conditions.some(({ excuse }) => excuse))
     return 'no.maskReadingOnly';
   if (item === 'outer' && deciding.peak?.basis === 'day')
@@ -149,14 +164,16 @@ const notNeededKey = ({ item, deciding, conditions }: ItemVerdict): string => {
     : `no.${item}`;
 };
 
-const firedKey = ({ item, level, deciding, isToday }: ItemVerdict): string => {
+const firedKey = (verdict: ItemVerdict): string => {
+  const { item, level, deciding, isToday } = verdict;
   const { measure, peak } = deciding;
-  if (level === 'maybe' && item === 'mask') return 'maybe.mask';
+  if (level === 'maybe' && item === 'mask')
+    return measure === 'airGrade' ? 'maybe.maskForecast' : 'maybe.mask';
   if (level === 'maybe' && item === 'umbrella') {
     // KMA files exactly the "maybe" figure for every dry, overcast hour.
     const isOnlyCloud =
       deciding.value === deciding.maybe &&
-      crossings(deciding).every(({ sky }) => sky === 'overcast');
+      crossings(verdict).every(({ sky }) => sky === 'overcast');
     return isOnlyCloud ? 'maybe.overcast' : 'maybe.umbrella';
   }
   if (measure === 'airGrade')

@@ -2,11 +2,11 @@ import { activeWarnings } from '../bundle/warnings.ts';
 import type { ForecastBundle } from '../model/bundle.ts';
 import type { Language } from '../model/fields.ts';
 import { judgeDay } from '../rules/judge.ts';
-import { checklistOrder } from '../rules/order.ts';
+import { checklistOrder, isHotDay } from '../rules/order.ts';
 import type { ItemVerdict } from '../rules/verdict.ts';
 import { compareWithYesterday } from '../rules/yesterday.ts';
 import type { YesterdayComparison } from '../rules/yesterday.ts';
-import { koreaHour } from '../time.ts';
+import { HOUR, koreaHour } from '../time.ts';
 import type { Instant } from '../time.ts';
 import { sayClock } from './dates.ts';
 import { formatTemp } from './figures.ts';
@@ -19,13 +19,16 @@ const SEASON_BELOW_C = { cold: 6, cool: 20, mild: 28, hot: Infinity };
 
 const trendWords = (
   lang: Language,
-  { trend, tempC }: YesterdayComparison
+  { trend, tempC }: YesterdayComparison,
+  verdicts: ItemVerdict[]
 ): string | null => {
   const [season] =
     Object.entries(SEASON_BELOW_C).find(([, limit]) => tempC < limit) ?? [];
+  // The mild morning of a heat wave is not pleasantly "warmer".
+  const turnsHot = season === 'mild' && isHotDay(verdicts);
   return trend === 'similar'
     ? null
-    : translator(lang)(`summary.${trend}.${season}`);
+    : translator(lang)(`summary.${trend}.${turnsHot ? 'hot' : season}`);
 };
 
 export const yesterdayLine = (
@@ -36,14 +39,19 @@ export const yesterdayLine = (
     difference: formatTemp(differenceC),
   });
 
-const whyKey = ({ deciding, from }: ItemVerdict): string => {
+const whyKey = (verdict: ItemVerdict): string => {
+  const { deciding, from } = verdict;
   const { measure, peak } = deciding;
   if (measure === 'minFeelsC' && peak?.basis === 'day') return 'minC';
+  if (measure === 'maxC' || measure === 'minFeelsC') {
+    const isReached = peak && peak.basis !== 'day' && peak.at < from + HOUR;
+    return isReached ? `${measure}Reached` : measure;
+  }
   if (measure !== 'popPct' && measure !== 'precipMm') return measure;
-  const [first] = crossings(deciding);
+  const [first] = crossings(verdict);
   if (first?.basis !== 'hour') return 'wetToday';
   if (first.at <= from) return 'wetSoon';
-  return fallOf(deciding) === 'rain' ? 'rainLater' : 'snowLater';
+  return fallOf(verdict) === 'rain' ? 'rainLater' : 'snowLater';
 };
 
 const topItemLine = (
@@ -55,7 +63,7 @@ const topItemLine = (
   const facts = factsOf(lang, verdict);
   const start = sayClock(
     lang,
-    koreaHour(crossings(verdict.deciding)[0]?.at ?? verdict.from)
+    koreaHour(crossings(verdict)[0]?.at ?? verdict.from)
   );
   const why = t(`summary.why.${whyKey(verdict)}`, { ...facts, start });
   return t(trend ? 'summary.trendAndItem' : 'summary.item', {
@@ -65,32 +73,38 @@ const topItemLine = (
   });
 };
 
-const nothingNeededLine = (
+/** Whoever reads nothing about these two leaves home without them. */
+const essentials = (verdicts: ItemVerdict[]): ItemVerdict[] =>
+  verdicts.filter(({ item }) => item === 'umbrella' || item === 'outer');
+
+const withGaps = (
+  lang: Language,
+  line: string | null,
+  verdicts: ItemVerdict[]
+): string => {
+  const topics = missingTopics(lang, verdicts);
+  if (line && !topics) return line;
+  const gaps = sentenceCase(
+    translator(lang)('summary.unavailable', { topics })
+  );
+  return line ? `${line}. ${gaps}` : gaps;
+};
+
+/** What can be ruled out; null when nothing can. */
+const allClearLine = (
   lang: Language,
   verdicts: ItemVerdict[],
   trend: string | null
-): string => {
+): string | null => {
   const t = translator(lang);
-  const topics = missingTopics(lang, verdicts);
-  if (!topics)
-    return t(trend ? 'summary.trendAndNothing' : 'summary.nothing', {
-      trend: trend ?? '',
-    });
-  const cleared = verdicts.filter(
-    ({ item, level }) =>
-      level === 'no' && (item === 'umbrella' || item === 'outer')
+  const [one, other] = essentials(verdicts).filter(
+    ({ level }) => level === 'no'
   );
-  const good =
-    cleared.length > 0
-      ? t(`summary.cleared.${cleared.length > 1 ? 'both' : cleared[0]?.item}`)
-      : null;
-  const opening =
-    good && trend
-      ? t('summary.trendAndCleared', { trend, cleared: good })
-      : good;
-  return [opening, sentenceCase(t('summary.unavailable', { topics }))]
-    .filter(Boolean)
-    .join(' ');
+  const isAllKnown = verdicts.every(({ level }) => level !== 'unknown');
+  const key = isAllKnown ? 'all' : other ? 'both' : one?.item;
+  if (!key) return null;
+  const cleared = t(`summary.cleared.${key}`);
+  return trend ? t('summary.trendAndCleared', { trend, cleared }) : cleared;
 };
 
 /** Today in one line: a warning, the change since yesterday, then the top item and its time. */
@@ -99,20 +113,23 @@ export const summaryLine = (
   bundle: ForecastBundle,
   now: Instant
 ): string => {
+  const t = translator(lang);
   const warnings = activeWarnings(bundle, now);
+  const [warning] = warnings;
   const verdicts = judgeDay(bundle, now);
   const [top] = checklistOrder(verdicts, warnings);
   const comparison = compareWithYesterday(bundle, now);
-  const trend = comparison && trendWords(lang, comparison);
+  const trend = comparison && trendWords(lang, comparison, verdicts);
   const line = sentenceCase(
     top?.level === 'needed'
-      ? topItemLine(lang, top, trend)
-      : nothingNeededLine(lang, verdicts, trend)
+      ? withGaps(lang, topItemLine(lang, top, trend), essentials(verdicts))
+      : withGaps(
+          lang,
+          warning ? t('summary.takeCare') : allClearLine(lang, verdicts, trend),
+          verdicts
+        )
   );
-  return warnings[0]
-    ? translator(lang)('summary.warned', {
-        warning: warningName(lang, warnings[0]),
-        line,
-      })
+  return warning
+    ? t('summary.warned', { warning: warningName(lang, warning), line })
     : line;
 };
