@@ -94,6 +94,13 @@ test('/health gives each source’s age and the quota used', async (t) => {
   assert.equal(body.status, 'ok');
   assert.equal(body.sources.observation.ageSeconds, 30 * 60);
   assert.ok(body.quota.accounts.kma.used > 0);
+
+  rig.standin.fail('all', 'key-unknown');
+  await rig.goTo(at('10:30'));
+  await rig.send('GET', `/forecast?regionCode=${GANGNAM}`);
+  const refused = await rig.send('GET', '/health');
+  assert.equal(refused.status, 200);
+  assert.equal(refused.body.sources.observation.paused, true);
 });
 
 test('a success logs nothing, and a failure logs no id, token or key', async (t) => {

@@ -10,7 +10,7 @@ import { startStandin } from '@weather-prep/standin';
 import { buildClockedServer } from '../../scripts/server/clockedServer.ts';
 import { seedInstalls } from '../../scripts/server/seedInstalls.ts';
 import { FAN_OUT_PAGE } from '../src/storage/fanOut.ts';
-import { createStore, ENGINES, openStore } from './support/databases.ts';
+import { createStore, ON_POSTGRES, openStore } from './support/databases.ts';
 import { startRelay } from './support/relay.ts';
 import { at, GANGNAM, prefs, send } from './support/rig.ts';
 import { until } from './support/until.ts';
@@ -90,7 +90,7 @@ test('SQLite loses no acknowledged PUT or DELETE over 20 kills', async (t) => {
 
 test(
   'two processes share a fan-out, and one is killed in the middle: nothing is lost or doubled',
-  { skip: !ENGINES.includes('PostgreSQL') && 'needs .ci/postgres' },
+  ON_POSTGRES,
   async (t) => {
     const { env, launch, open } = await prepare(t, 'PostgreSQL');
     const relay = await startRelay(t);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
+import { sql } from 'kysely';
 
 import { DAY, HOUR, koreaIso } from '@weather-prep/core';
 
@@ -20,8 +21,9 @@ import {
   requestVisit,
   VISIT_LEASE,
 } from '../src/storage/visits.ts';
-import { ENGINES, testDatabase } from './support/databases.ts';
+import { ENGINES, ON_POSTGRES, testDatabase } from './support/databases.ts';
 import { at, dump, GANGNAM, prefs } from './support/rig.ts';
+import { until } from './support/until.ts';
 
 const NOW = at('07:00');
 const RAIN = prefs({ rainNow: true, pushToken: 'token' });
@@ -153,7 +155,7 @@ for (const engine of ENGINES) {
 
 test(
   'on PostgreSQL, an alert that commits after a later one is not skipped',
-  { skip: !ENGINES.includes('PostgreSQL') && 'needs .ci/postgres' },
+  ON_POSTGRES,
   async (t) => {
     const db = await testDatabase(t, 'PostgreSQL');
     const installId = randomUUID();
@@ -173,5 +175,26 @@ test(
       [first, second].map(({ alerts }) => alerts.map(({ id }) => id)),
       [['rain:quick'], ['rain:slow']]
     );
+  }
+);
+
+test(
+  'on PostgreSQL, dropped connections are replaced',
+  ON_POSTGRES,
+  async (t) => {
+    const db = await testDatabase(t, 'PostgreSQL');
+    await Promise.all(
+      [1, 2, 3].map(() => savePrefs(db, randomUUID(), RAIN, NOW))
+    );
+    await assert.rejects(
+      sql`select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() order by pid = pg_backend_pid()`.execute(
+        db
+      )
+    );
+    const installs = await until(() =>
+      rowsOf(db, 'installs').catch(() => null)
+    );
+    assert.equal(installs.length, 3);
   }
 );

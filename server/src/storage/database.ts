@@ -9,6 +9,7 @@ import {
   SqliteAdapter,
   SqliteDialect,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 
 import type { Logger } from '../log.ts';
@@ -18,7 +19,8 @@ import type { Tables } from './tables.ts';
 
 export type Database = Kysely<Tables>;
 
-export const SQLITE_FILE = 'weather.sqlite';
+const SQLITE_FILE = 'weather.sqlite';
+const STATEMENTS_KEPT = 200;
 
 /** SQLite can roll back DDL, so a kill during a migration leaves no half-made schema. */
 class AtomicSqliteAdapter extends SqliteAdapter {
@@ -40,6 +42,13 @@ const sqlite = (dataDir: string): Dialect => {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  // Kysely prepares each query anew, and a statement's memory waits for the garbage collector.
+  const prepare = database.prepare.bind(database);
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: STATEMENTS_KEPT,
+    memoMethod: (sql) => prepare(sql),
+  });
+  database.prepare = ((sql) => statements.memo(sql)) as typeof database.prepare;
   return new AtomicSqliteDialect({ database });
 };
 

@@ -64,61 +64,61 @@ const waitingFor = (notice: Notice): Audience =>
     where inbox.install_id = installs.install_id and alert_id = ${notice.alertId}
   ) is null`;
 
-const deliverPage = (
-  { db, now, pushes }: Delivery,
+/** Runs inside a transaction, so that a text, its inbox rows and their pushes appear together. */
+const deliverText = async (
+  { db: tx, now, pushes }: Delivery,
   notice: Notice,
   text: AlertText,
   page: Audience
-): Promise<number> =>
-  db.transaction().execute(async (tx) => {
-    const { message_id } = await tx
-      .insertInto('messages')
-      .values({
-        alert_id: notice.alertId,
-        kind: notice.kind,
-        warning_type: notice.warningType ?? null,
-        region_code: notice.regionCode,
-        title: text.title,
-        body: text.body,
-        created_at: now(),
-        expires_at: notice.expiresAt,
-        keep_until: notice.keepUntil,
-      })
-      .returning('message_id')
-      .executeTakeFirstOrThrow();
+): Promise<number> => {
+  const { message_id } = await tx
+    .insertInto('messages')
+    .values({
+      alert_id: notice.alertId,
+      kind: notice.kind,
+      warning_type: notice.warningType ?? null,
+      region_code: notice.regionCode,
+      title: text.title,
+      body: text.body,
+      created_at: now(),
+      expires_at: notice.expiresAt,
+      keep_until: notice.keepUntil,
+    })
+    .returning('message_id')
+    .executeTakeFirstOrThrow();
 
-    const { numInsertedOrUpdatedRows } = await tx
-      .insertInto('inbox')
-      .columns(['install_id', 'alert_id', 'message_id'])
-      .expression(
-        tx
-          .selectFrom('installs')
-          .select((eb) => [
-            'install_id',
-            eb.val(notice.alertId).as('alert_id'),
-            eb.lit(message_id).as('message_id'),
-          ])
-          .where(page)
-          .where(waitingFor(notice))
-          // One order for every process, so that two on the same page cannot deadlock.
-          .orderBy('install_id')
-          // Passes over an install that is being deleted, which would fail the page.
-          .$if(isPostgres(db), (waiting) => waiting.forKeyShare())
-      )
-      .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirstOrThrow();
+  const { numInsertedOrUpdatedRows } = await tx
+    .insertInto('inbox')
+    .columns(['install_id', 'alert_id', 'message_id'])
+    .expression(
+      tx
+        .selectFrom('installs')
+        .select((eb) => [
+          'install_id',
+          eb.val(notice.alertId).as('alert_id'),
+          eb.cast(eb.val(message_id), 'bigint').as('message_id'),
+        ])
+        .where(page)
+        .where(waitingFor(notice))
+        // One order for every process, so that two on the same page cannot deadlock.
+        .orderBy('install_id')
+        // Passes over an install that is being deleted, which would fail the page.
+        .$if(isPostgres(tx), (waiting) => waiting.forKeyShare())
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
 
-    const delivered = Number(numInsertedOrUpdatedRows);
-    if (delivered === 0) {
-      await tx
-        .deleteFrom('messages')
-        .where('message_id', '=', message_id)
-        .execute();
-    } else if (pushes) {
-      await queuePushes(tx, message_id, now());
-    }
-    return delivered;
-  });
+  const delivered = Number(numInsertedOrUpdatedRows);
+  if (delivered === 0) {
+    await tx
+      .deleteFrom('messages')
+      .where('message_id', '=', message_id)
+      .execute();
+  } else if (pushes) {
+    await queuePushes(tx, message_id, now());
+  }
+  return delivered;
+};
 
 /**
  * Puts an alert in the inbox of each install in its audience that lacks it, and says how many.
@@ -143,18 +143,21 @@ export const fanOut = async (
     const last = waiting.at(-1)?.install_id;
     if (last === undefined) return delivered;
 
-    textIn ??= await notice.compose();
-    for (const language of LANGUAGES) {
-      if (!waiting.some(({ locale }) => locale === language)) continue;
-      // better-sqlite3 never waits, so give requests their turn.
-      await setImmediate();
-      delivered += await deliverPage(
-        delivery,
-        notice,
-        textIn(language),
-        sql`locale = ${language} and install_id between ${first} and ${last}`
-      );
-    }
+    const wording = (textIn ??= await notice.compose());
+    const page = sql`install_id between ${first} and ${last}`;
+    // better-sqlite3 never waits, so give requests their turn.
+    await setImmediate();
+    await delivery.db.transaction().execute(async (tx) => {
+      for (const language of LANGUAGES) {
+        if (!waiting.some(({ locale }) => locale === language)) continue;
+        delivered += await deliverText(
+          { ...delivery, db: tx },
+          notice,
+          wording(language),
+          sql`${page} and locale = ${language}`
+        );
+      }
+    });
     if (waiting.length < FAN_OUT_PAGE) return delivered;
     first = last;
   }

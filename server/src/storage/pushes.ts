@@ -28,7 +28,7 @@ export const queuePushes = async (
         .select((eb) => [
           'inbox.install_id',
           'alert_id',
-          eb.lit(now).as('due_at'),
+          eb.cast(eb.val(now), 'bigint').as('due_at'),
           eb.lit(0).as('attempts'),
         ])
         .where('message_id', '=', messageId)

@@ -1,49 +1,22 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
-import pg from 'pg';
-
+import { createStore } from '../../../scripts/server/throwawayStore.ts';
 import { openDatabase } from '../../src/storage/database.ts';
 
-const { TEST_DATABASE_URL } = process.env;
+export { createStore, openDatabase as openStore };
 
 /** The engines that storage tests run on: `.ci/postgres COMMAND` adds the second. */
-export const ENGINES = TEST_DATABASE_URL
+export const ENGINES = process.env.TEST_DATABASE_URL
   ? ['SQLite', 'PostgreSQL']
   : ['SQLite'];
 
-const administer = async (statement) => {
-  const client = new pg.Client(TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+/** The options of a test that only PostgreSQL can run. */
+export const ON_POSTGRES = {
+  skip: !ENGINES.includes('PostgreSQL') && 'needs .ci/postgres',
 };
-
-/** An empty place for a database, as the environment variables that name it. */
-export const createStore = async (engine = 'SQLite') => {
-  if (engine === 'SQLite') {
-    const DATA_DIR = await mkdtemp(join(tmpdir(), 'weather-prep-'));
-    return {
-      env: { DATA_DIR },
-      remove: () => rm(DATA_DIR, { recursive: true, force: true }),
-    };
-  }
-  const name = `test_${randomBytes(8).toString('hex')}`;
-  await administer(`create database ${name}`);
-  return {
-    env: { DATABASE_URL: new URL(name, TEST_DATABASE_URL).href },
-    remove: () => administer(`drop database ${name} with (force)`),
-  };
-};
-
-export const openStore = ({ env }) =>
-  openDatabase({ dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL });
 
 /** A migrated, empty database that is removed when test `t` ends. */
 export const testDatabase = async (t, engine = 'SQLite') => {
   const store = await createStore(engine);
-  const db = await openStore(store);
+  const db = await openDatabase(store);
   t.after(async () => {
     await db.destroy();
     await store.remove();
