@@ -50,6 +50,7 @@ test('a row speaks its figures, and opens to show them all', async () => {
   expect(row(2)).toHaveAccessibleName(
     '7 pm, Snow, Temperature minus 5 degrees, Chance of rain or snow 70%, Wind 5.0 metres per second, UV index no data, Air quality bad'
   );
+  expect(row(2)).toHaveTextContent(/Snow 70%/);
   expect(row(2)).toBeCollapsed();
 
   await press('hour-row-2');
@@ -70,7 +71,7 @@ test('the chart is one sentence to a screen reader, in Korean too', async () => 
   });
   expect(
     screen.getByLabelText(
-      '앞으로 24시간 동안 최고 기온은 오후 3시 4도, 최저 기온은 오전 6시 영하 5도이고, 체감 온도는 영하 11도에서 3도 사이예요.'
+      '앞으로 24시간 동안 최고기온은 오후 3시 4도, 최저기온은 오전 6시 영하 5도이고, 체감온도는 영하 11도에서 3도 사이예요.'
     )
   ).toBeOnTheScreen();
 });
@@ -89,6 +90,9 @@ test('an old cache drops past hours, and says how old it is', async () => {
   expect(row(0)).toHaveTextContent(/^Now3°/);
   expect(screen.getByTestId('offline-banner')).toHaveTextContent(
     /Showing data from Mon 12 Oct 17:20, offline/
+  );
+  expect(screen.getByTestId('hourly')).toHaveTextContent(
+    /Expired: this forecast was issued Mon 12 Oct 17:00/
   );
 });
 

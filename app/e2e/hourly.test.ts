@@ -23,6 +23,7 @@ test("Hourly shows 24 hours in Korea's time on any phone, opens one, and moves o
   assert.match(rows[9], /^15:00[^]*70%/);
   assert.match(rows[23], /^05:00/);
   assert.doesNotMatch(rows.join(), /–/);
+  await app.page.getByText('Gangnam-gu · KST').waitFor();
 
   await app.byId('hour-row-9').click();
   assert.match(

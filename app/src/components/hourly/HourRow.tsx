@@ -2,10 +2,16 @@ import { SIZES, useTheme } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import type { Tone } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
-import { Touchable } from '@components/common/Touchable';
+import { SpokenButton } from '@components/common/SpokenButton';
 import { SkySymbol } from '@components/symbols/SkySymbol';
 import { useLanguage } from '@i18n/index';
-import { isNight, isPrecipitation, SCALES } from '@weather-prep/core';
+import { useTextScale } from '@platform/textScale';
+import {
+  isNight,
+  isPrecipitation,
+  isWetChance,
+  SCALES,
+} from '@weather-prep/core';
 import type { HourlyPoint } from '@weather-prep/core';
 import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -31,12 +37,14 @@ const TABLE_WIDTH = 360;
 
 /** False when the figures must stack under the hour to stay whole. */
 export const useFitsTable = (): boolean => {
-  const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, SIZES.column) / fontScale >= TABLE_WIDTH;
+  const { width } = useWindowDimensions();
+  return (
+    Math.min(width, SIZES.column) / useTextScale().textScale >= TABLE_WIDTH
+  );
 };
 
 const stressOf = (hour: HourlyPoint, column: Column): Tone | null => {
-  if (column === 'popPct' && isPrecipitation(hour.sky)) return 'accent';
+  if (column === 'popPct' && isWetChance(hour.popPct)) return 'accent';
   const isBadAir = (hour.airGrade ?? 0) >= SCALES.airGrade.bad;
   return column === 'airGrade' && isBadAir ? 'danger' : null;
 };
@@ -77,6 +85,10 @@ export const HourRow = memo(({ hour, index }: Props): ReactElement => {
 
   const cells = COLUMNS.map((column) => {
     const stress = stressOf(hour, column);
+    const name =
+      column === 'popPct' && isPrecipitation(hour.sky)
+        ? figures.sky
+        : t(`column.${column}`);
     return (
       <AppText
         key={column}
@@ -84,7 +96,7 @@ export const HourRow = memo(({ hour, index }: Props): ReactElement => {
         tone={stress ?? 'textSoft'}
         bold={stress !== null}
         style={fitsTable && CELLS[column]}>
-        {fitsTable ? '' : `${t(`column.${column}`)} `}
+        {fitsTable ? '' : `${name} `}
         {figures[column]}
       </AppText>
     );
@@ -99,9 +111,9 @@ export const HourRow = memo(({ hour, index }: Props): ReactElement => {
           borderColor: colors.border,
         },
       ]}>
-      <Touchable
+      <SpokenButton
         testID={`hour-row-${index}`}
-        aria-label={spokenHour(lang, t, hour)}
+        label={spokenHour(lang, t, hour)}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         style={styles.row}>
@@ -127,7 +139,7 @@ export const HourRow = memo(({ hour, index }: Props): ReactElement => {
           )}
         </View>
         {!fitsTable && <View style={styles.stacked}>{cells}</View>}
-      </Touchable>
+      </SpokenButton>
       {isOpen && <HourDetails hour={hour} testID={`hour-details-${index}`} />}
     </View>
   );

@@ -3,17 +3,13 @@ import { AppText } from '@components/common/AppText';
 import { Spoken } from '@components/common/Spoken';
 import { SkySymbol } from '@components/symbols/SkySymbol';
 import { useLanguage } from '@i18n/index';
+import { useTextScale } from '@platform/textScale';
 import { formatTemp, isNight, koreaHour } from '@weather-prep/core';
 import type { HourlyPoint } from '@weather-prep/core';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { layOutChart } from './chartLayout';
@@ -46,7 +42,7 @@ export const HourlyChart = memo(
     const { colors } = useTheme();
     const { t } = useTranslation('hourly');
     const sentence = spokenChart(useLanguage(), t, hours);
-    const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
+    const scale = Math.min(Math.max(useTextScale().textScale, 1), 2);
     const panel = [styles.panel, { backgroundColor: colors.card }];
     if (!sentence) {
       return (

@@ -1,8 +1,7 @@
 import {
   formatMeasure,
   formatTemp,
-  gradeName,
-  gradeOf,
+  gradeWord,
   highest,
   koreaClock,
   lowest,
@@ -20,13 +19,6 @@ export const COLUMNS = ['popPct', 'windMs', 'uvIndex', 'airGrade'] as const;
 
 export const clockOf = (hour: HourlyPoint): string =>
   koreaClock(Date.parse(hour.time));
-
-const gradeWord = (
-  lang: Language,
-  scale: Scale,
-  value: number | null
-): string =>
-  value === null ? NO_VALUE : gradeName(lang, gradeOf(scale, value));
 
 export const briefFigures = (
   lang: Language,

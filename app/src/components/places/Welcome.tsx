@@ -3,6 +3,7 @@ import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
 import { ITEM_ICONS } from '@components/symbols/itemIcons';
 import { SkySymbol } from '@components/symbols/SkySymbol';
+import { useTextScale } from '@platform/textScale';
 import { ITEMS } from '@weather-prep/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,8 @@ const ROOMY_HEIGHT = 700;
 
 export const Welcome = (): ReactElement => {
   const { t } = useTranslation('places');
-  const { height, fontScale } = useWindowDimensions();
-  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isRoomy = height / useTextScale().textScale >= ROOMY_HEIGHT;
   return (
     <View style={styles.welcome}>
       {isRoomy && <SkySymbol sky="partly" size={112} onSky />}
