@@ -15,7 +15,7 @@ test('a row says its day, halves, range and needed items without a tap', async (
   await press('tab-week');
   says('week-row-5', /Sat17 OctAM20%PM70%0°20°/);
   expect(byId('week-row-5')).toHaveAccessibleName(
-    'Saturday 17 Oct. Morning: Clear, chance of rain 20%. Afternoon: Rain, chance of rain 70%. Low 0 degrees, high 20 degrees. Needed: Umbrella and Warm coat'
+    'Saturday 17 Oct. Morning: Clear, chance of rain or snow 20%. Afternoon: Rain, chance of rain or snow 70%. Low 0 degrees, high 20 degrees. Needed: Umbrella and Warm coat'
   );
 });
 
@@ -27,6 +27,7 @@ test("an open row has the day's six verdicts, each with that day's Evidence", as
   says('week-item-mask', 'Not forecast yet');
   await press('week-item-outer');
   says('evidence', /KMA mid-range forecast.*lowest air temperature stands in/);
+  expect(byId('evidence-title')).toHaveTextContent(/Sat 17 Oct/);
   expect(screen.queryByTestId('evidence-pack')).toBeNull();
 });
 

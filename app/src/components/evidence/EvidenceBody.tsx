@@ -3,10 +3,11 @@ import { AppText } from '@components/common/AppText';
 import { Notice } from '@components/common/Notice';
 import { PanelBar } from '@components/common/PanelBar';
 import { Spoken } from '@components/common/Spoken';
+import { useStamp } from '@components/forecast/useStamp';
 import { useLanguage } from '@i18n/index';
 import { selectRisenFrom } from '@store/checklist';
 import { useAppSelector } from '@store/hooks';
-import { explain, formatStamp, riseLine, speak } from '@weather-prep/core';
+import { explain, riseLine, speak } from '@weather-prep/core';
 import type { ForecastBundle, Instant, ItemVerdict } from '@weather-prep/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ interface Props {
 export const EvidenceBody = ({ verdict, bundle, now }: Props): ReactElement => {
   const { t } = useTranslation('forecast');
   const lang = useLanguage();
+  const stamp = useStamp(now);
   const before = useAppSelector((state) => selectRisenFrom(state, verdict));
   const { answer, reason, window, rule, conditions, sources } = explain(
     lang,
@@ -34,7 +36,7 @@ export const EvidenceBody = ({ verdict, bundle, now }: Props): ReactElement => {
   const rise = before && riseLine(lang, verdict, before);
   const validity =
     verdict.validUntil !== null &&
-    t('validUntil', { time: formatStamp(lang, verdict.validUntil, now) });
+    t('validUntil', { time: stamp(verdict.validUntil) });
 
   return (
     <>

@@ -14,6 +14,7 @@ import { selectBundle } from '@store/forecast';
 import { useAppSelector } from '@store/hooks';
 import {
   DAY,
+  formatDay,
   itemName,
   judgeDay,
   levelWord,
@@ -64,6 +65,7 @@ export const EvidenceSheet = ({
         {!isLargeText && <VerdictBadge verdict={verdict} />}
         <View
           ref={title}
+          testID="evidence-title"
           accessible
           tabIndex={-1}
           role="heading"
@@ -78,6 +80,11 @@ export const EvidenceSheet = ({
             {levelWord(lang, verdict.level)}
           </AppText>
           {verdict.expired && <Tag tone="danger" text={t('expired')} />}
+          {!verdict.isToday && (
+            <AppText variant="caption" bold style={styles.day}>
+              {formatDay(lang, verdict.day)}
+            </AppText>
+          )}
         </View>
         <Touchable
           testID="evidence-close"
@@ -118,6 +125,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   shrink: { flexShrink: 1 },
+  day: { width: '100%' },
   close: { alignItems: 'center', alignSelf: 'flex-start' },
   scroll: { flexGrow: 0 },
   footer: { borderTopWidth: 1 },

@@ -1,10 +1,11 @@
 import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
 import { SpokenButton } from '@components/common/SpokenButton';
+import { useStamp } from '@components/forecast/useStamp';
 import { useLanguage } from '@i18n/index';
 import { refreshForecast, selectIsRefreshing } from '@store/forecast';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
-import { formatStamp, KOREA_OFFSET, MINUTE, speak } from '@weather-prep/core';
+import { speak } from '@weather-prep/core';
 import type { Instant } from '@weather-prep/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +26,8 @@ export const RefreshButton = ({
   const lang = useLanguage();
   const dispatch = useAppDispatch();
   const isRefreshing = useAppSelector(selectIsRefreshing);
-  const isAbroad = new Date(now).getTimezoneOffset() * -MINUTE !== KOREA_OFFSET;
   const isNarrow = useWindowDimensions().width < ROOM_FOR_WORDS;
-  const time = formatStamp(lang, updatedAt, now) + (isAbroad ? ' KST' : '');
+  const time = useStamp(now)(updatedAt);
   const updated = t('updated', { time });
   return (
     <SpokenButton
