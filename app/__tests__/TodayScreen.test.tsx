@@ -1,10 +1,12 @@
+import { ON_SKY } from '@assets/theme';
 import { SkySymbol } from '@components/symbols/SkySymbol';
 import { regionChosen } from '@store/location';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { koreaIso } from '@weather-prep/core';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, RefreshControl } from 'react-native';
 
 import { AIR_DOWN, at, warning } from '../../core/test/support/bundles.ts';
+import { hang } from './support/backend';
 import { leaveAndReturn, pass, setOnline } from './support/phone';
 import { HAEUNDAE, placeWithCode, press, renderApp } from './support/renderApp';
 import { byId, launchWith, says } from './support/weather';
@@ -189,4 +191,45 @@ test('a server error is not called offline', async () => {
   app.backend.forecast = () => new Response('', { status: 503 });
   await press('refresh');
   says('offline-banner', "can't reach the weather service");
+});
+
+const NO_OBSERVATION = {
+  current: { observedAt: null, tempC: null, feelsC: null, humidity: null },
+  without: ['observation'],
+};
+
+test('old dust readings are dated even when there was no observation', async () => {
+  await launchWith('07:10', NO_OBSERVATION);
+  await setOnline(false);
+  await leaveAndReturn(at('07:00', 2) - Date.now());
+  says('today', /Last readingsObserved Mon 12 Oct 07:00/);
+});
+
+test('a fresh update that lacks the forecast dates the one that was kept', async () => {
+  const app = await launchWith('07:10');
+  app.serve({ without: ['shortRange', 'midRange'], missing: ['forecast'] });
+  await leaveAndReturn(at('15:00') - Date.now());
+  says('refresh', 'Updated 15:00');
+  says('today', 'Expired: this forecast was issued 07:00');
+});
+
+test("tomorrow's all-clear says when its data has expired", async () => {
+  await launchWith('18:10');
+  expect(byId('tomorrow')).not.toHaveTextContent(/Expired/);
+  await setOnline(false);
+  await leaveAndReturn(at('23:00') - Date.now());
+  says('tomorrow', /Expired.*Nothing to carry/);
+});
+
+test('a pull turns a wheel that shows on the sky, until the request under way ends', async () => {
+  const { backend } = await launchWith('06:50');
+  const wheel = () => screen.UNSAFE_getByType(RefreshControl).props;
+  backend.forecast = hang;
+  await press('refresh');
+  expect(wheel()).toMatchObject({ refreshing: false, tintColor: ON_SKY.text });
+  act(() => void wheel().onRefresh());
+  await pass(1000);
+  expect(wheel().refreshing).toBe(true);
+  await pass(10_000);
+  expect(wheel().refreshing).toBe(false);
 });

@@ -1,6 +1,7 @@
 import { SIZES, useTheme } from '@assets/theme';
 import { useEvidence } from '@components/evidence/useEvidence';
 import { DataBanner } from '@components/forecast/DataBanner';
+import { ExpiredForecastNotice } from '@components/forecast/ExpiredForecastNotice';
 import { NoForecast } from '@components/forecast/NoForecast';
 import { PullToRefresh } from '@components/forecast/PullToRefresh';
 import { LocationNotice } from '@components/places/LocationNotice';
@@ -38,6 +39,7 @@ const TodayScreen = (): ReactElement => {
     <View style={[styles.fill, sky]}>
       <PullToRefresh
         testID="today"
+        onSky
         contentContainerStyle={[styles.page, { backgroundColor: card }]}>
         <SkyHeader bundle={bundle} now={now} gradient={gradient} />
         <LocationNotice />
@@ -45,6 +47,10 @@ const TodayScreen = (): ReactElement => {
           <>
             <WarningBanners bundle={bundle} now={now} />
             <DataBanner bundle={bundle} />
+            {/* Otherwise the time of the last update already gives the forecast's age. */}
+            {bundle.missing?.includes('forecast') && (
+              <ExpiredForecastNotice bundle={bundle} now={now} />
+            )}
             <View style={isWide && styles.columns}>
               <View style={isWide && styles.fill}>
                 <Checklist

@@ -1,20 +1,32 @@
 import { useTheme } from '@assets/theme';
-import { refreshForecast } from '@store/forecast';
-import { useAppDispatch } from '@store/hooks';
+import { useTone } from '@components/common/AppText';
+import { refreshForecast, selectIsRefreshing } from '@store/forecast';
+import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 
+interface Props extends ScrollViewProps {
+  /** iOS draws the wheel straight onto whatever lies behind the page. */
+  onSky?: boolean;
+}
+
 /** The wheel turns only for a pull: an automatic refresh must not move the page. */
-export const PullToRefresh = (props: ScrollViewProps): ReactElement => {
+export const PullToRefresh = ({
+  onSky = false,
+  ...rest
+}: Props): ReactElement => {
   const dispatch = useAppDispatch();
   const { accent, card } = useTheme().colors;
+  const tint = useTone(onSky ? 'onSky' : 'accent');
+  const isRefreshing = useAppSelector(selectIsRefreshing);
   const [isPulled, setIsPulled] = useState(false);
-  const onRefresh = async (): Promise<void> => {
+  // The request that ends a pull may have been under way before it.
+  if (isPulled && !isRefreshing) setIsPulled(false);
+  const onRefresh = (): void => {
+    dispatch(refreshForecast());
     setIsPulled(true);
-    await dispatch(refreshForecast());
-    setIsPulled(false);
   };
   return (
     <ScrollView
@@ -22,12 +34,12 @@ export const PullToRefresh = (props: ScrollViewProps): ReactElement => {
         <RefreshControl
           refreshing={isPulled}
           onRefresh={onRefresh}
-          tintColor={accent}
+          tintColor={tint}
           colors={[accent]}
           progressBackgroundColor={card}
         />
       }
-      {...props}
+      {...rest}
     />
   );
 };

@@ -5,13 +5,16 @@ import { Spoken } from '@components/common/Spoken';
 import { useIsLargeText } from '@components/common/useIsLargeText';
 import { useLanguage } from '@i18n/index';
 import {
+  compareWithYesterday,
   formatMeasure,
   formatStamp,
   gradeName,
   gradeOf,
   hoursFrom,
+  isExpired,
   observationIsOld,
   speak,
+  stampOf,
 } from '@weather-prep/core';
 import type {
   ForecastBundle,
@@ -82,7 +85,13 @@ export const Tiles = ({
   const { t } = useTranslation('forecast');
   const lang = useLanguage();
   const { current, hourly } = bundle;
-  const isOld = observationIsOld(bundle, now);
+  const dust = stampOf(bundle, 'airReading');
+  // Without an observation, the dust readings are all that can age.
+  const readAt = current.observedAt ?? dust?.issuedAt;
+  const isOld =
+    current.observedAt === null && dust
+      ? isExpired(dust, now)
+      : observationIsOld(bundle, now);
   const [hour] = hoursFrom(bundle, now, 1);
   const readings: Reading[] = [
     { scale: 'humidity', unit: 'percent', value: current.humidity },
@@ -104,20 +113,22 @@ export const Tiles = ({
   ];
   const footnotes = [
     stations.length > 0 && t('dustFrom', { stations: stations.join(', ') }),
-    current.yesterdayIsForecast && !isOld && t('yesterdayIsForecast'),
+    current.yesterdayIsForecast &&
+      compareWithYesterday(bundle, now) &&
+      t('yesterdayIsForecast'),
     t('credit'),
   ];
 
   return (
     <View style={{ backgroundColor: useTheme().colors.card }}>
       <PanelBar title={t(isOld ? 'lastReadings' : 'readings')}>
-        {current.observedAt !== null && (
+        {readAt !== undefined && (
           <AppText
             variant="caption"
             tone={isOld ? 'danger' : 'textSoft'}
             style={styles.time}>
             {t('observed', {
-              time: formatStamp(lang, Date.parse(current.observedAt), now),
+              time: formatStamp(lang, Date.parse(readAt), now),
             })}
           </AppText>
         )}

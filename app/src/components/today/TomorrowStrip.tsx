@@ -1,14 +1,13 @@
 import { SIZES, useTheme } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
-import { PanelBar } from '@components/common/PanelBar';
 import { SpokenButton } from '@components/common/SpokenButton';
+import { Tag } from '@components/common/Tag';
+import { DayBar } from '@components/forecast/DayBar';
 import type { OpenEvidence } from '@components/forecast/VerdictRow';
 import { ITEM_ICONS } from '@components/symbols/itemIcons';
 import { useLanguage } from '@i18n/index';
 import {
-  DAY,
-  formatDay,
   itemLabel,
   judgeDay,
   missingTopics,
@@ -65,17 +64,17 @@ export const TomorrowStrip = ({ bundle, now, onOpen }: Props): ReactElement => {
   const verdicts = judgeDay(bundle, now, 1);
   const needed = neededInOrder(verdicts, []);
   const topics = missingTopics(lang, verdicts);
+  const isExpired = (needed.length > 0 ? needed : verdicts).some(
+    ({ expired }) => expired
+  );
   const note = topics
     ? sentenceCase(t('notChecked', { topics }))
     : needed.length === 0 && t('nothingNeeded');
   return (
     <View testID="tomorrow" style={{ backgroundColor: useTheme().colors.card }}>
-      <PanelBar title={t('tomorrow')}>
-        <AppText variant="caption" tone="textSoft">
-          {formatDay(lang, now + DAY)}
-        </AppText>
-      </PanelBar>
+      <DayBar day="tomorrow" now={now} />
       <View style={styles.items}>
+        {isExpired && <Tag tone="danger" text={t('expired')} />}
         {needed.map((verdict) => (
           <ItemChip key={verdict.item} verdict={verdict} onOpen={onOpen} />
         ))}
@@ -93,6 +92,7 @@ const styles = StyleSheet.create({
   items: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     gap: 8,
     paddingHorizontal: SIZES.margin,
     paddingVertical: 12,
