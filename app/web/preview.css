@@ -28,6 +28,9 @@ body,
 #root {
   display: flex;
   overflow: hidden;
+}
+
+body {
   /* Korean breaks between words, as AppText asks of the phones. */
   word-break: keep-all;
 }
