@@ -503,6 +503,14 @@ describe('staleness', () => {
     );
   });
 
+  test('is not passed off as a forecast that has yet to come out', () => {
+    const [tomorrow, later] = [1, 3].map(
+      (daysAhead) =>
+        verdictOf('mask', bundleAt(now), at('07:00', 3), daysAhead).level
+    );
+    assert.deepEqual([tomorrow, later], ['unknown', 'notForecast']);
+  });
+
   test('of a month leaves six expired unknowns', () => {
     const verdicts = judgeDay(bundleAt(now), at('07:00', 30));
     assert.deepEqual(

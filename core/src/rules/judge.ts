@@ -71,9 +71,11 @@ const isBeyondReach = (
   !isToday &&
   samples.every(({ product }) => {
     const reach = REACH_DAYS[product];
+    const stamp = stampOf(bundle, product);
     return (
       reach !== undefined &&
-      (day > now + reach * DAY || stampOf(bundle, product) !== undefined)
+      (day > now + reach * DAY ||
+        (stamp !== undefined && !isExpired(stamp, now)))
     );
   });
 
