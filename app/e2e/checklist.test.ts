@@ -208,3 +208,15 @@ test('the sheet takes the focus, closes on Escape or beside it, and gives the fo
   await app.page.mouse.click(100, 5);
   await app.byId('evidence').waitFor({ state: 'hidden' });
 });
+
+test('dragging the handle down closes the sheet', async (t) => {
+  const app = await openToday(t);
+  await app.byId('item-umbrella').click();
+  await app.page.getByRole('dialog').waitFor();
+  const { x, y, width } = await app.byId('evidence').boundingBox();
+  await app.page.mouse.move(x + width / 2, y + 12);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + width / 2, y + 240, { steps: 5 });
+  await app.page.mouse.up();
+  await app.byId('evidence').waitFor({ state: 'hidden' });
+});

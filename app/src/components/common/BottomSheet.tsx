@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     height: '100%',
     justifyContent: 'flex-end',
     backgroundColor: 'transparent',
+    // In a browser, selecting text would cut a drag short and leave the sheet halfway.
+    userSelect: 'none',
   },
   handle: { width: 65 },
   backdrop: {
