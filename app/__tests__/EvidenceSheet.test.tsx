@@ -1,4 +1,4 @@
-import { plotOf } from '@components/evidence/plot';
+import { plotOf, shareOf } from '@components/evidence/plot';
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
@@ -76,6 +76,11 @@ describe('the chart', () => {
       hours: { 14: { tempC: 24 }, 23: { tempC: 13 } },
     });
     expect([swing.line, crossing(swing)]).toEqual([23, [at('14:00')]]);
+  });
+
+  test('leaves room under a low for its label', () => {
+    const cold = plot('outer', { hours: { 20: { feelsC: -17 } } });
+    expect(shareOf(cold, -17)).toBeGreaterThan(0.25);
   });
 
   test('invents no hours for dust', () => {

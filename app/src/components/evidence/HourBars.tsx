@@ -100,7 +100,7 @@ export const HourBars = ({
       {peakValue != null && (
         <SvgText
           x={`${Math.min(Math.max((100 * (peak + 0.5)) / marks.length, 9), 91)}%`}
-          y={y(peakValue) - 8}
+          y={y(peakValue) + (condition.falling ? 17 : -8)}
           textAnchor="middle"
           fontSize={13}
           fontFamily={FONTS.bold}

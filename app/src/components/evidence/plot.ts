@@ -88,10 +88,13 @@ export const plotOf = (verdict: ItemVerdict): Plot | null => {
   const ceiling = isTemperature
     ? Math.max(...values) + 2
     : Math.max(...values) * 1.15;
+  const low = Math.min(...values);
+  // A low is labelled from beneath, clear of the curve that rises on both sides.
+  const room = condition.falling ? (ceiling - low) * 0.4 : 2;
   return {
     condition,
     line,
-    bottom: isTemperature ? Math.min(...values) - 2 : 0,
+    bottom: isTemperature ? low - room : 0,
     top: unit === 'percent' ? 100 : ceiling,
     isTemperature,
     marks,
