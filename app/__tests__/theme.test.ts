@@ -43,3 +43,9 @@ test.each(Object.entries(SKY_GRADIENTS))(
     );
   }
 );
+
+test('a dimmed old temperature keeps a contrast of 4.5', () => {
+  SKY_GRADIENTS.old.forEach((stop) =>
+    expect(contrast(ON_SKY.dimmed, stop)).toBeGreaterThanOrEqual(4.5)
+  );
+});

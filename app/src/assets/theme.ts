@@ -55,7 +55,11 @@ export const THEMES: Record<Scheme, Theme> = {
 };
 
 /** What is drawn over a sky gradient, in either theme. */
-export const ON_SKY = { text: '#FFFFFF', glass: '#00000033' };
+export const ON_SKY = {
+  text: '#FFFFFF',
+  glass: '#00000033',
+  dimmed: '#C3C9D6',
+};
 
 export const SYMBOL_COLORS = {
   sun: '#FFC531',
@@ -73,7 +77,10 @@ const BLUE: Gradient = ['#1746B8', '#2B6FD9'];
 const SLATE: Gradient = ['#34435E', '#5A6C8C'];
 const ICE: Gradient = ['#35527F', '#4F729F'];
 
-export const SKY_GRADIENTS: Record<Sky | 'night' | 'dullNight', Gradient> = {
+export const SKY_GRADIENTS: Record<
+  Sky | 'night' | 'dullNight' | 'old',
+  Gradient
+> = {
   clear: BLUE,
   partly: BLUE,
   cloudy: ['#294C94', '#4670B5'],
@@ -82,6 +89,8 @@ export const SKY_GRADIENTS: Record<Sky | 'night' | 'dullNight', Gradient> = {
   snow: ICE,
   sleet: ICE,
   night: ['#0E1440', '#2A3283'],
+  /** Drained of colour, and dark enough for dimmed text. */
+  old: ['#2C3340', '#464F61'],
   dullNight: ['#141A2B', '#2F3A55'],
 };
 

@@ -1,3 +1,4 @@
+import { ON_SKY } from '@assets/theme';
 import { AppText } from '@components/common/AppText';
 import { Spoken } from '@components/common/Spoken';
 import { useIsLargeText } from '@components/common/useIsLargeText';
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     marginTop: 6,
   },
   fill: { flex: 1 },
-  dimmed: { opacity: 0.7 },
+  dimmed: { color: ON_SKY.dimmed },
 });

@@ -13,6 +13,7 @@ export const gradientNow = (
   bundle: ForecastBundle | null,
   now: Instant
 ): Gradient => {
+  if (bundle && observationIsOld(bundle, now)) return SKY_GRADIENTS.old;
   const sky = (bundle && skyNow(bundle, now)) ?? 'cloudy';
   if (!isNight(now)) return SKY_GRADIENTS[sky];
   return SKY_GRADIENTS[
