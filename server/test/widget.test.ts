@@ -2,8 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { DAY, MINUTE, widgetTimelineSchema } from '@weather-prep/core';
+import { pino } from 'pino';
 import * as v from 'valibot';
 
+import { AIR_DOWN, bundleAt } from '../../core/test/support/bundles.ts';
+import { createApi } from '../src/routes/api.ts';
+import { widgetRoute } from '../src/routes/widget.ts';
 import { at, GANGNAM, startRig } from './support/rig.ts';
 
 const widget = (rig, query, headers?) =>
@@ -75,4 +79,29 @@ test('GET /widget marks sample weather', async (t) => {
   const rig = await startRig(t, { env: { SAMPLE_WEATHER: '1' } });
   const { body } = await widget(rig, `regionCode=${GANGNAM}&lang=en`);
   assert.equal(body.frames[0].stamp, 'Sample · As of 06:00');
+});
+
+test('GET /widget does not reuse frames made while a provider had yet to answer', async (t) => {
+  const now = at('09:00');
+  const answers = [
+    { bundle: bundleAt(now, AIR_DOWN), settled: false },
+    { bundle: bundleAt(now), settled: true },
+  ];
+  const api = await createApi(
+    { rateLimit: 0, trustProxy: '' },
+    pino({ enabled: false })
+  );
+  t.after(() => api.close());
+  widgetRoute(api, {
+    forecast: { answerFor: async () => answers.shift() },
+    now: () => now,
+  });
+  const note = async () =>
+    (await api.inject(`/widget?regionCode=${GANGNAM}&lang=en`)).json().frames[0]
+      .weather.note;
+
+  assert.deepEqual(
+    [await note(), await note(), await note()],
+    ["Can't tell: Mask", 'Nothing to carry', 'Nothing to carry']
+  );
 });

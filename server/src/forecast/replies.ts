@@ -4,7 +4,12 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
 
-import { type Instant, MINUTE, type Region } from '@weather-prep/core';
+import {
+  type ForecastBundle,
+  type Instant,
+  MINUTE,
+  type Region,
+} from '@weather-prep/core';
 
 import type { ForecastService } from './contract.ts';
 
@@ -15,7 +20,7 @@ export interface WireReply {
   body: string;
 }
 
-/** A bundle in each form that it takes on the wire. */
+/** A bundle, or what was made from it, in each form that it takes on the wire. */
 export interface EncodedBundle {
   /** Quoted, and without the weak marker. */
   tag: string;
@@ -27,13 +32,13 @@ export interface EncodedBundle {
 
 export interface Replies {
   /** The bytes made earlier in this minute, if any. */
-  ready(regionCode: string): EncodedBundle | undefined;
-  /** `regionCode` is the one asked for, which the bundle repeats even when its district answers. */
-  make(regionCode: string, region: Region): Promise<EncodedBundle>;
+  ready(key: string): EncodedBundle | undefined;
+  make(
+    key: string,
+    region: Region,
+    bodyOf: (bundle: ForecastBundle) => object
+  ): Promise<EncodedBundle>;
 }
-
-/** Room for the whole region table. */
-const MOST_REPLIES_KEPT = 4000;
 
 const encode = (text: string, previous?: EncodedBundle): EncodedBundle => {
   const tag = `"${createHash('sha1').update(text).digest('base64url')}"`;
@@ -67,29 +72,30 @@ const encode = (text: string, previous?: EncodedBundle): EncodedBundle => {
 
 /** Issues come out, hours turn and stamps run out only on whole minutes, so a reply holds for its minute. */
 export const createReplies = (
-  forecast: ForecastService,
-  now: () => Instant
+  forecast: Pick<ForecastService, 'answerFor'>,
+  now: () => Instant,
+  mostKept: number
 ): Replies => {
   const kept = new LRUCache<
     string,
     { minute: number | null; reply: EncodedBundle }
   >({
-    max: MOST_REPLIES_KEPT,
+    max: mostKept,
   });
   const thisMinute = (): number => Math.floor(now() / MINUTE);
 
   return {
-    ready(regionCode) {
-      const made = kept.get(regionCode);
+    ready(key) {
+      const made = kept.get(key);
       return made?.minute === thisMinute() ? made.reply : undefined;
     },
 
-    async make(regionCode, region) {
+    async make(key, region, bodyOf) {
       const minute = thisMinute();
       const { bundle, settled } = await forecast.answerFor(region);
-      const text = JSON.stringify({ ...bundle, regionCode });
-      const reply = encode(text, kept.get(regionCode)?.reply);
-      kept.set(regionCode, { minute: settled ? minute : null, reply });
+      const text = JSON.stringify(bodyOf(bundle));
+      const reply = encode(text, kept.get(key)?.reply);
+      kept.set(key, { minute: settled ? minute : null, reply });
       return reply;
     },
   };
