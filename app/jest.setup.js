@@ -1,4 +1,6 @@
 process.env.WEATHER_PREP_API_URL = 'http://backend.test';
+globalThis.XMLHttpRequest =
+  require('./__tests__/support/xhrOverFetch').XhrOverFetch;
 
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock')

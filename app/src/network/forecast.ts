@@ -1,6 +1,6 @@
 import { koreaIso, parseBundle, type ForecastBundle } from '@weather-prep/core';
 
-import { request } from './client';
+import { request, type Reply } from './client';
 
 export interface TaggedBundle {
   bundle: ForecastBundle;
@@ -17,7 +17,7 @@ const FAILURE_OF_STATUS: Record<number, ForecastFailure> = {
 };
 
 const readReply = async (
-  response: Response,
+  response: Reply,
   known?: TaggedBundle
 ): Promise<ForecastReply> => {
   if (response.status === NOT_MODIFIED && known) return known;
