@@ -133,6 +133,17 @@ test('a late answer for the old region is never drawn under the new one’s name
   ]);
 });
 
+test('a forecast dated before the clock was set back gives way to a fresh one', async () => {
+  jest.setSystemTime(at('07:10', 2));
+  await appShows(GANGNAM, {});
+  jest.setSystemTime(at('07:40'));
+  backend.forecast = () => json(bundleAt(Date.now(), RAINY));
+  await launcher.update('MediumWidget');
+  expect(launcher.wordsOn('MediumWidget')).toEqual(
+    expect.arrayContaining(['Umbrella', 'As of 07:40'])
+  );
+});
+
 test('resizing only redraws, and removing does nothing', async () => {
   await appShows(GANGNAM, {});
   await launcher.update('SmallWidget', 'WIDGET_RESIZED');

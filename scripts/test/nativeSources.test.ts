@@ -128,6 +128,16 @@ test('Swift can decode every state', () => {
   }
 });
 
+test('Swift does not mistake a fresh timeline for one from the future', () => {
+  const [, seconds] = read('ios/Shared/WidgetTimeline.swift').match(
+    /freshUntil\.timeIntervalSinceNow > (\d+)/
+  );
+  const { data, now } = WIDGET_STATES['three needed'];
+  const { freshUntil } = widgetTimeline('en', data, now);
+  const freshFor = Date.parse(freshUntil) - Date.parse(data.bundle.fetchedAt);
+  assert.ok(freshFor < seconds * 1000);
+});
+
 test('the extension has a picture for every sky and item', () => {
   const artwork = read('ios/WeatherPrepWidgets/Artwork.swift');
   const named = [...artwork.matchAll(/^ +"(\w+)": "/gm)].map(

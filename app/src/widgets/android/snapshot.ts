@@ -42,6 +42,10 @@ export const saveSnapshot = ({ place, bundle }: WidgetData): Promise<void> =>
 export const saveFetched = (bundle: ForecastBundle): Promise<void> =>
   write(TASK_KEY, { bundle });
 
+// Either way round, since a forecast can be dated before the phone's clock was set back.
+const ageOf = ({ fetchedAt }: ForecastBundle): number =>
+  Math.abs(Date.now() - Date.parse(fetchedAt));
+
 /** The app's region, with the newest forecast that either writer has for it. */
 export const readSnapshot = async (): Promise<WidgetData> => {
   const [{ place, bundle }, fetched] = await Promise.all([
@@ -52,6 +56,6 @@ export const readSnapshot = async (): Promise<WidgetData> => {
     .flatMap((candidate) =>
       candidate && candidate.regionCode === place?.code ? candidate : []
     )
-    .sort((a, b) => Date.parse(b.fetchedAt) - Date.parse(a.fetchedAt));
+    .sort((a, b) => ageOf(a) - ageOf(b));
   return { place, bundle: newest };
 };
