@@ -2,6 +2,7 @@ import type { Instant } from '@weather-prep/core';
 
 import { startBackground } from './background.ts';
 import { createForecastService } from './forecast/service.ts';
+import { tuneHeap } from './heap.ts';
 import { createLogger, type Logger } from './log.ts';
 import { createApi } from './routes/api.ts';
 import { registerRoutes } from './routes/index.ts';
@@ -28,6 +29,7 @@ export const startServer = async ({
   now,
   logger: log = createLogger(settings),
 }: ServerOptions): Promise<RunningServer> => {
+  tuneHeap();
   const api = await createApi(settings, log);
   const db = await openDatabase(settings, log);
   const forecast = createForecastService({ db, now, log, settings });
