@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 import {
+  CompiledQuery,
   type Dialect,
   Kysely,
   PostgresDialect,
@@ -64,7 +65,13 @@ const postgres = (connectionString: string, log?: Logger): Dialect => {
   // Unheard, a dropped connection ends the process. The pool opens another.
   pool.on('error', (err) => log?.warn({ err }, 'Lost an idle connection'));
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool,
+    // A large region's fan-out looks costly to the planner, and compiling it takes far longer than running it.
+    onCreateConnection: async (connection) => {
+      await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+    },
+  });
 };
 
 /** Opens SQLite, or PostgreSQL when given a URL, and brings the schema up to date. */
