@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { hasExpiredSource } from '../bundle/stamps.ts';
 import type { ForecastBundle } from '../model/bundle.ts';
 import type { Language } from '../model/fields.ts';
@@ -26,21 +28,24 @@ export interface WidgetData {
 export const widgetHorizon = (bundle: ForecastBundle): Instant =>
   startOfKoreaDay(Date.parse(bundle.fetchedAt)) + 2 * DAY;
 
-const stampLine = (
-  lang: Language,
-  bundle: ForecastBundle,
-  expired: boolean,
-  at: Instant
-): string => {
-  const t = translator(lang);
-  const fetchedAt = Date.parse(bundle.fetchedAt);
-  const clock = koreaClock(fetchedAt);
-  const time = isSameKoreaDay(fetchedAt, at)
-    ? clock
-    : `${formatDate(lang, fetchedAt)} ${clock}`;
-  const stamp = t(expired ? 'widgets:expired' : 'widgets:asOf', { time });
-  return bundle.sample ? t('widgets:sample', { stamp }) : stamp;
-};
+// A timeline's next frame mostly repeats this line, and wording is its main cost.
+const stampLine = memoizeOne(
+  (
+    lang: Language,
+    fetchedAt: Instant,
+    day: Instant,
+    expired: boolean,
+    isSample: boolean
+  ): string => {
+    const t = translator(lang);
+    const clock = koreaClock(fetchedAt);
+    const time = isSameKoreaDay(fetchedAt, day)
+      ? clock
+      : `${formatDate(lang, fetchedAt)} ${clock}`;
+    const stamp = t(expired ? 'widgets:expired' : 'widgets:asOf', { time });
+    return isSample ? t('widgets:sample', { stamp }) : stamp;
+  }
+);
 
 const drawnParts = (
   lang: Language,
@@ -63,7 +68,13 @@ const drawnParts = (
   const expired = isTooOld || hasExpiredSource(bundle, at);
   return {
     title,
-    stamp: stampLine(lang, bundle, expired, at),
+    stamp: stampLine(
+      lang,
+      Date.parse(bundle.fetchedAt),
+      startOfKoreaDay(at),
+      expired,
+      bundle.sample ?? false
+    ),
     expired,
     notice: isTooOld ? t('widgets:openApp') : null,
     weather: isTooOld ? null : widgetWeather(lang, bundle, at),

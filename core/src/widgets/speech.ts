@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import type { Sky } from '../model/bundle.ts';
 import type { Language } from '../model/fields.ts';
 import { skyName } from '../wording/names.ts';
@@ -11,6 +13,9 @@ const skyOf = (symbol: WidgetSymbol): Sky | null => {
   return symbol === 'unknown' ? null : symbol;
 };
 
+/** A timeline's frames mostly share one stamp. */
+const speakStamp = memoizeOne(speak);
+
 /** What a screen reader says for each size. It names the items that a widget has no room to draw. */
 export const widgetSpeech = (
   lang: Language,
@@ -18,7 +23,7 @@ export const widgetSpeech = (
 ): WidgetFrame['spoken'] => {
   const join = (...lines: (string | null)[]): string =>
     lines.filter(Boolean).join('. ');
-  const ending = stamp && speak(lang, stamp);
+  const ending = stamp && speakStamp(lang, stamp);
   if (!weather) {
     const same = join(title, notice, ending);
     return { small: same, medium: same, large: same };

@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { hoursFrom } from '../bundle/timeline.ts';
 import { activeWarnings } from '../bundle/warnings.ts';
 import type { ForecastBundle, HourlyPoint, Sky } from '../model/bundle.ts';
@@ -7,7 +9,7 @@ import { judgeDay } from '../rules/judge.ts';
 import { neededInOrder } from '../rules/order.ts';
 import { OBSERVATION_COUNTS_FOR } from '../rules/thresholds.ts';
 import type { ItemVerdict } from '../rules/verdict.ts';
-import { HOUR, koreaClock, startOfHour } from '../time.ts';
+import { HOUR, koreaClock, startOfHour, startOfKoreaDay } from '../time.ts';
 import type { Instant } from '../time.ts';
 import { formatDay } from '../wording/dates.ts';
 import { formatMeasure, formatTemp } from '../wording/figures.ts';
@@ -36,6 +38,11 @@ const conditionsAt = (
     at - Date.parse(current.observedAt) <= OBSERVATION_COUNTS_FOR;
   return isRecent && current.tempC !== null ? current : hour;
 };
+
+/** Worded once for all the frames of a day. */
+const headingOf = memoizeOne((lang: Language, day: Instant): string =>
+  translator(lang)('widgets:heading', { day: formatDay(lang, day) })
+);
 
 const noteOn = (lang: Language, verdicts: ItemVerdict[]): string | null => {
   const t = translator(lang);
@@ -71,7 +78,7 @@ export const widgetWeather = (
     feelsLike: t('widgets:feelsLike', {
       temperature: formatTemp(conditions?.feelsC),
     }),
-    heading: t('widgets:heading', { day: formatDay(lang, at) }),
+    heading: headingOf(lang, startOfKoreaDay(at)),
     items: neededInOrder(verdicts, activeWarnings(bundle, at)).map(
       (verdict) => ({
         item: verdict.item,
