@@ -11,7 +11,8 @@ import {
   serverDataDeletionQueued,
   statsDeletionQueued,
 } from '@store/outbox';
-import { LATE_LANDING } from '@store/outbox/slice';
+import { LATE_LANDING } from '@store/outbox/doubt';
+import { consentChanged } from '@store/stats';
 import { ALERT_TOGGLES, MINUTE } from '@weather-prep/core';
 import fc from 'fast-check';
 
@@ -180,6 +181,29 @@ test('the id, the toggles and the queue survive a damaged cache', async () => {
   await setOnline(true);
   store = await launchStore();
   expect(server.prefs).toMatchObject({ installId: id, summary: true });
+});
+
+test('a deletion outlives a launch that could not read it, while statistics go out', async () => {
+  await run(consentChanged(true));
+  await run(switchAlert('summary', true));
+  await connect(false);
+  await run(serverDataDeletionQueued());
+  await store.close();
+  await setOnline(true);
+
+  const read = AsyncStorage.getItem;
+  const failing = jest
+    .spyOn(AsyncStorage, 'getItem')
+    .mockImplementation((key) =>
+      key === 'persist:alerts' ? Promise.reject(new Error('I/O')) : read(key)
+    );
+  store = await launchStore();
+  await pass(MINUTE);
+  failing.mockRestore();
+  expect(server.events).not.toEqual([]);
+
+  await relaunch();
+  expect(server.prefs).toBeNull();
 });
 
 test('in any order of events, the server ends up with the last intent', async () => {

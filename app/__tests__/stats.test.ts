@@ -1,7 +1,7 @@
 import { appBackgrounded, connectivityChanged } from '@store/lifecycle';
 import { statsDeletionQueued } from '@store/outbox';
 import { EVENTS_WAIT } from '@store/outbox/effects';
-import { LATE_LANDING } from '@store/outbox/slice';
+import { LATE_LANDING } from '@store/outbox/doubt';
 import { consentChanged, recordEvent, selectStatsConsent } from '@store/stats';
 import { koreaIso, MINUTE, MOST_EVENTS_IN_BATCH } from '@weather-prep/core';
 
@@ -69,14 +69,17 @@ test('a full buffer keeps the newest events until the network is back', async ()
   expect(sent().at(-1)).toBe('week_viewed');
 });
 
-test('leaving the app sends the buffer at once, and only once', async () => {
+test('events from just before the app is left and killed arrive once', async () => {
   store.dispatch(consentChanged(true));
   record(2);
   store.dispatch(appBackgrounded());
-  await pass();
-  expect(sent()).toHaveLength(2);
+  // Android stops timers in the background, and redux-persist writes on one.
+  for (let turn = 0; turn < 200; turn++) await null;
+  jest.clearAllTimers();
+
+  store = await launchStore();
   await pass(MINUTE);
-  expect(sent()).toHaveLength(2);
+  expect(sent()).toEqual(['item_packed', 'item_packed', 'app_opened']);
 });
 
 test('a deletion request takes the buffer with it, and a batch that lands late', async () => {

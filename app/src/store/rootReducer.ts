@@ -6,6 +6,7 @@ import { persistedChecklist } from './checklist/slice';
 import { clockSlice } from './clock/slice';
 import { persistedForecast } from './forecast/slice';
 import { persistedLocation } from './location/slice';
+import { persistedDoubt } from './outbox/doubt';
 import { persistedSettings } from './settings';
 import { persistedStats } from './stats';
 
@@ -14,6 +15,7 @@ const SLICES = {
   alerts: persistedAlerts,
   checklist: persistedChecklist,
   clock: () => clockSlice.reducer,
+  doubt: persistedDoubt,
   forecast: persistedForecast,
   location: persistedLocation,
   settings: persistedSettings,

@@ -1,6 +1,6 @@
 import { clockTicked } from '../clock';
 import type { AddEffects } from '../index';
-import { appBackgrounded, appLaunched } from '../lifecycle';
+import { appLaunched } from '../lifecycle';
 import { isReconnection, selectOutbox } from './selectors';
 import { createSender } from './sender';
 
@@ -21,14 +21,14 @@ export const addOutboxEffects: AddEffects = (startListening) =>
           isReconnection(action, before),
         effect: (_action, { signal }) => sendEntries(signal),
       });
+      // Not on leaving the app: Android would not store that they had gone, and they would go twice.
       startListening({
         predicate: (action, state, before) =>
           state.stats.lastSerial !== before.stats.lastSerial ||
-          appBackgrounded.match(action) ||
           isReconnection(action, before),
-        effect: async (action, { cancelActiveListeners, delay, signal }) => {
+        effect: async (_action, { cancelActiveListeners, delay, signal }) => {
           cancelActiveListeners();
-          if (!appBackgrounded.match(action)) await delay(EVENTS_WAIT);
+          await delay(EVENTS_WAIT);
           await sendEvents(signal);
         },
       });

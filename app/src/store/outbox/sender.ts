@@ -6,13 +6,9 @@ import pLimit from 'p-limit';
 
 import type { AppDispatch, RootState } from '../index';
 import { eventsSent } from '../stats';
+import { requestAnswered, requestSent } from './doubt';
 import { selectOutbox, selectPending } from './selectors';
-import {
-  entryAccepted,
-  entryFailed,
-  requestAnswered,
-  requestSent,
-} from './slice';
+import { entryAccepted, entryFailed } from './slice';
 import type { Entry, Outbox } from './slice';
 
 const REQUESTS: Record<Entry['kind'], (outbox: Outbox) => Promise<void>> = {
@@ -56,10 +52,7 @@ export const createSender = (
     if (kind === 'putPrefs' && selectPending(state, 'deleteInstall')) {
       return false;
     }
-    return (
-      !acceptedThisLaunch.has(serial) ||
-      Date.now() >= selectOutbox(state).doubtUntil
-    );
+    return !acceptedThisLaunch.has(serial) || Date.now() >= state.doubt.until;
   };
 
   const pass = async (
@@ -76,7 +69,8 @@ export const createSender = (
     const sentAt = Date.now();
     if (await succeeds(() => REQUESTS[kind](outbox))) {
       acceptedThisLaunch.add(serial);
-      dispatch(entryAccepted({ serial, sentAt }));
+      const isInDoubt = sentAt < getState().doubt.until;
+      dispatch(entryAccepted({ serial, isInDoubt }));
     } else {
       dispatch(entryFailed(serial));
     }

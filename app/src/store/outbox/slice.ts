@@ -1,11 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { alertPrefsSchema, MINUTE } from '@weather-prep/core';
-import type { AlertPrefs, Instant } from '@weather-prep/core';
+import { alertPrefsSchema } from '@weather-prep/core';
+import type { AlertPrefs } from '@weather-prep/core';
 import * as v from 'valibot';
-
-/** How long a request that got no answer may still be on its way to the server. */
-export const LATE_LANDING = 5 * MINUTE;
 
 const entrySchema = v.object({
   serial: v.number(),
@@ -20,19 +17,10 @@ export const outboxSchema = v.object({
   lastSerial: v.number(),
   /** What the server is to hold; null for no record at all. */
   prefs: v.nullable(alertPrefsSchema),
-  /** Set before sending, so that it also covers an app killed mid-request. */
-  unansweredAt: v.nullable(v.number()),
-  doubtUntil: v.number(),
 });
 export type Outbox = v.InferOutput<typeof outboxSchema>;
 
-export const EMPTY_OUTBOX: Outbox = {
-  entries: [],
-  lastSerial: 0,
-  prefs: null,
-  unansweredAt: null,
-  doubtUntil: 0,
-};
+export const EMPTY_OUTBOX: Outbox = { entries: [], lastSerial: 0, prefs: null };
 
 const enqueue = (
   outbox: Outbox,
@@ -66,24 +54,15 @@ const slice = createSlice({
       enqueue(outbox, 'deleteInstall', ({ kind }) => kind === 'putPrefs');
     },
     statsDeletionQueued: (outbox) => enqueue(outbox, 'deleteStats'),
-    requestSent: (outbox, { payload: now }: PayloadAction<Instant>) => {
-      if (outbox.unansweredAt !== null) {
-        outbox.doubtUntil = outbox.unansweredAt + LATE_LANDING;
-      }
-      outbox.unansweredAt = now;
-    },
-    requestAnswered: (outbox) => {
-      outbox.unansweredAt = null;
-    },
     entryAccepted: (
       outbox,
-      { payload }: PayloadAction<{ serial: number; sentAt: Instant }>
+      { payload }: PayloadAction<{ serial: number; isInDoubt: boolean }>
     ) => {
       const entry = find(outbox, payload.serial);
       if (!entry) return;
       entry.status = 'accepted';
       const overtaken = entry.kind === 'deleteInstall' && outbox.prefs !== null;
-      if (overtaken || payload.sentAt >= outbox.doubtUntil) {
+      if (overtaken || !payload.isInDoubt) {
         outbox.entries.splice(outbox.entries.indexOf(entry), 1);
       }
     },
@@ -99,8 +78,6 @@ export const {
   prefsQueued,
   serverDataDeletionQueued,
   statsDeletionQueued,
-  requestSent,
-  requestAnswered,
   entryAccepted,
   entryFailed,
 } = slice.actions;
