@@ -97,6 +97,19 @@ describe('the summary', () => {
     });
   });
 
+  test.each(['07:35', '21:05'])(
+    'written for the morning and read at %s leaves the evening’s text alone',
+    async (time) => {
+      jest.setSystemTime(at('07:29'));
+      await refresh({ summaryTime: '21:00' });
+      jest.setSystemTime(at(time));
+      await deliver(serverSummary(at('07:30')));
+      jest.setSystemTime(at('21:10'));
+      system.fireDue();
+      expect(bodies()).toEqual([expect.stringContaining('Tomorrow:')]);
+    }
+  );
+
   test('does not come twice when its time is moved later', async () => {
     await refresh();
     jest.setSystemTime(at('07:05'));

@@ -19,6 +19,8 @@ export const deliver = (alert: Alert): Promise<void> =>
     if (kind === 'summary') {
       const dataAt = Date.parse(alert.createdAt);
       const at = dueOn(dataAt, subscription);
+      // Written before the time was moved later, so not for the trigger's hour.
+      if (dataAt < at && ledger.armed[id]) return;
       if (canArm(at)) return arm(ledger, id, { at, title, body, dataAt });
       await disarm(ledger, id);
     }
