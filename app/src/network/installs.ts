@@ -6,6 +6,8 @@ import * as v from 'valibot';
 import { request } from './client';
 import { send } from './send';
 
+const BAD_REQUEST = 400;
+
 const installPath = async (): Promise<string> =>
   `/installs/${await installId()}`;
 
@@ -18,6 +20,8 @@ export const deleteInstall = async (): Promise<void> =>
 export const fetchInbox = async (cursor: string | null): Promise<Inbox> => {
   const query = cursor ? `?after=${encodeURIComponent(cursor)}` : '';
   const response = await request(`${await installPath()}/alerts${query}`);
+  // A refused cursor would be refused for ever. The ledger knows what has been shown.
+  if (response.status === BAD_REQUEST && cursor) return fetchInbox(null);
   if (!response.ok) throw new Error(`The inbox answered ${response.status}`);
   return v.parse(inboxSchema, await response.json());
 };
