@@ -194,6 +194,15 @@ describe('deleting server data', () => {
     expect(screen.queryByTestId('delete-server-data-outcome')).toBeNull();
   });
 
+  test('while it fails, an alert turned on after it is shown as unsaved', async () => {
+    await openScreen();
+    server.fault = 'refusesDeletions';
+    await confirm('delete-server-data');
+    expect(screen.queryByTestId('alerts-unsaved')).toBeNull();
+    await press('alert-rainNow');
+    expect(byId('alerts-unsaved')).toBeOnTheScreen();
+  });
+
   test('queued in an earlier run, is sent under the same id when storage takes 6 s', async () => {
     const id = '0b6f6c0e-6f0c-4f6e-9a53-1d2f3a4b5c6d';
     await AsyncStorage.setItem('installId', id);

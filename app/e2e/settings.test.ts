@@ -41,6 +41,19 @@ const openSettings = async (t, options = {}) => {
   };
 };
 
+/** Relaunches into Settings, and lists the notifications from then on. */
+const watchNotifications = async (app) => {
+  const shown = [];
+  await app.page.exposeFunction('report', (alert) => shown.push(alert));
+  await app.page.addInitScript(`window.Notification = class {
+    static requestPermission() {}
+    constructor(title, { tag, body }) { report({ tag, title, body }); }
+  }`);
+  await app.relaunch();
+  await app.byId('tab-settings').click();
+  return shown;
+};
+
 const tour = async (app, look = async (_screen) => {}) => {
   await app.byId('tab-today').click();
   await app.byId('pack-umbrella').click();
@@ -184,14 +197,7 @@ test('a time picked in London is Korea’s, and its summary comes once', async (
     scenario: 'afternoon-rain',
     timeZone: 'Europe/London',
   });
-  const shown = [];
-  await app.page.exposeFunction('report', (alert) => shown.push(alert));
-  await app.page.addInitScript(`window.Notification = class {
-    static requestPermission() {}
-    constructor(title, { tag, body }) { report({ tag, title, body }); }
-  }`);
-  await app.relaunch();
-  await app.byId('tab-settings').click();
+  const shown = await watchNotifications(app);
 
   await app.turnOn('summary');
   await app.turnOn('heatWave');
@@ -218,6 +224,36 @@ test('a time picked in London is Korea’s, and its summary comes once', async (
   );
   assert.match(shown[0].body, /^Today: .*umbrella.*\n.*rain after 3 pm/);
   assert.deepEqual(app.errors, []);
+});
+
+test('a warning is shown once, also from behind a cursor that the server refuses', async (t) => {
+  const app = await openSettings(t, {
+    scenario: 'heat-wave',
+    at: '2027-08-04 12:30',
+  });
+  const shown = await watchNotifications(app);
+  await app.turnOn('heatWave');
+  await app.server.sendDueAlerts();
+
+  for (let launch = 0; launch < 2; launch++) {
+    await app.page.evaluate(`localStorage.alertLedger = JSON.stringify({
+      ...JSON.parse(localStorage.alertLedger), cursor: 'not:ours',
+    })`);
+    await app.relaunch();
+    await app.page.waitForFunction(
+      `JSON.parse(localStorage.alertLedger).cursor !== 'not:ours'`
+    );
+  }
+  assert.equal(shown.length, 1);
+  assert.match(shown[0].title, /heat/i);
+});
+
+test('a failed save is shown beside its toggle on a small phone', async (t) => {
+  const app = await openSettings(t, { viewport: { width: 320, height: 568 } });
+  await app.setOffline(true);
+  await app.byId('alert-summary').click();
+  const { y, height } = await app.byId('alerts-unsaved').boundingBox();
+  assert.ok(y + height <= (await app.byId('tab-today').boundingBox()).y);
 });
 
 test('a refused permission keeps the toggles off and tells the server nothing', async (t) => {

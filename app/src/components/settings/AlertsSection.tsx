@@ -7,7 +7,7 @@ import { openNotificationSettings } from '@platform/notificationPermission';
 import { selectAlertChoices, switchAlert } from '@store/alerts';
 import { useAppDispatch, useAppSelector } from '@store/hooks';
 import { selectPlace } from '@store/location';
-import { selectPending } from '@store/outbox';
+import { selectArePrefsUnsaved } from '@store/outbox';
 import { ALERT_TOGGLES } from '@weather-prep/core';
 import type { AlertToggle } from '@weather-prep/core';
 import { useState } from 'react';
@@ -40,11 +40,9 @@ export const AlertsSection = (): ReactElement => {
   const lang = useLanguage();
   const { toggles, isRefused } = useAppSelector(selectAlertChoices);
   const place = useAppSelector(selectPlace);
-  const isUnsaved = useAppSelector(
-    (state) => selectPending(state, 'putPrefs') === 'failed'
-  );
+  const isUnsaved = useAppSelector(selectArePrefsUnsaved);
 
-  // The refusal stands under the toggle that met it, where the person is looking.
+  // A refusal or a failed save stands under the toggle that met it, where the person is looking.
   const [lastTouched, setLastTouched] = useState<AlertToggle>('summary');
 
   const toggleRow = (toggle: AlertToggle): ReactElement => (
@@ -60,6 +58,14 @@ export const AlertsSection = (): ReactElement => {
         }}
       />
       {isRefused && toggle === lastTouched && <Refusal />}
+      {isUnsaved && toggle === lastTouched && (
+        <Outcome
+          testID="alerts-unsaved"
+          tone="danger"
+          icon="cloud-off-outline"
+          text={t('alerts.unsaved')}
+        />
+      )}
     </View>
   );
   return (
@@ -78,17 +84,7 @@ export const AlertsSection = (): ReactElement => {
         {toggles.summary && <ExactAlarmRow />}
       </View>
       {ALERT_TOGGLES.filter((toggle) => toggle !== 'summary').map(toggleRow)}
-      <View>
-        {isUnsaved && (
-          <Outcome
-            testID="alerts-unsaved"
-            tone="danger"
-            icon="cloud-off-outline"
-            text={t('alerts.unsaved')}
-          />
-        )}
-        <Footnote text={t('alerts.limits')} />
-      </View>
+      <Footnote text={t('alerts.limits')} />
     </Section>
   );
 };

@@ -1,2 +1,2 @@
-export { selectPending } from './selectors';
+export { selectArePrefsUnsaved, selectPending } from './selectors';
 export { serverDataDeletionQueued, statsDeletionQueued } from './slice';

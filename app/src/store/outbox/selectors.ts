@@ -16,6 +16,15 @@ export const selectPending = (
   return entry && entry.status !== 'accepted' ? entry.status : null;
 };
 
+/** Preferences wait behind a deletion, so its failure is theirs too. */
+export const selectArePrefsUnsaved = (state: RootState): boolean => {
+  const prefs = selectPending(state, 'putPrefs');
+  return (
+    prefs === 'failed' ||
+    (prefs === 'waiting' && selectPending(state, 'deleteInstall') === 'failed')
+  );
+};
+
 /** The system also reports the network at launch, which is no reason to ask again. */
 export const isReconnection = (
   action: UnknownAction,
