@@ -31,8 +31,6 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
   dispatch: AppDispatch;
   /** Settles once every slice has been read from storage, however long that takes. */
   restored: Promise<void>;
-  /** Writes whatever has not been written yet. */
-  flush: () => Promise<void>;
   /** Cancels every effect and its timers, and writes for the last time. */
   close: () => Promise<void>;
 };
@@ -65,5 +63,5 @@ export const createAppStore = (): AppStore => {
     persistor.pause();
     return flush();
   };
-  return { ...store, restored, flush, close };
+  return { ...store, restored, close };
 };
