@@ -41,7 +41,15 @@ export type Translate = (
   values?: Record<string, string | number>
 ) => string;
 
+// Most look-ups are of plain words, and i18next's search costs more than the rules do.
+const plainWords = new Map<string, string>();
+
 export const translator =
   (lang: Language): Translate =>
-  (key, values) =>
-    strings.t(key, { lng: lang, replace: values });
+  (key, values) => {
+    if (values) return strings.t(key, { lng: lang, replace: values });
+    const id = `${lang} ${key}`;
+    const words = plainWords.get(id) ?? strings.t(key, { lng: lang });
+    plainWords.set(id, words);
+    return words;
+  };
