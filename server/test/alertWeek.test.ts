@@ -144,7 +144,7 @@ for (const engine of ENGINES) {
           'Mon 07:00 summary',
           'Tue 07:00 summary',
           'Wed 07:15 summary',
-          'Thu 07:00 summary',
+          'Thu 07:15 summary', // The first step after its wait for the forecast.
           'Fri 07:00 summary',
           'Sun 07:00 summary',
         ],

@@ -5,6 +5,7 @@ import { HOUR, koreaIso, MINUTE, summaryAlert } from '@weather-prep/core';
 import { findRegion } from '@weather-prep/core/regions';
 
 import { ENGINES } from './support/databases.ts';
+import { CELLS } from './support/forecastRig.ts';
 import { at, GANGNAM, HAEUNDAE, JEJU, startRig } from './support/rig.ts';
 
 const rainAt = (clock, observed = { falling: 'rain', precipMm: 2 }) => ({
@@ -76,6 +77,48 @@ for (const engine of ENGINES) {
       const [alert] = (await rig.inbox(id)).alerts;
       assert.equal(alert.body, "Couldn't get today's forecast");
       assert.match(alert.title, /Gangnam-gu/);
+    });
+
+    test('waits out a blip that pauses the forecast for every cell', async (t) => {
+      const rig = await startRig(t, { engine });
+      const installs = [];
+      for (const { code } of CELLS.slice(0, 8)) {
+        installs.push(
+          await rig.put({ summary: true, locale: 'en', regionCode: code })
+        );
+      }
+      rig.standin.fail('getVilageFcst', 'burst');
+      await rig.goTo(at('07:00'));
+      rig.standin.fail('getVilageFcst', null);
+      await rig.goTo(at('07:01'));
+      for (const id of installs) {
+        const [alert] = (await rig.inbox(id)).alerts;
+        assert.doesNotMatch(alert.body, /couldn't|unavailable/i);
+      }
+    });
+
+    test('waits five minutes for the forecast at most, and never past midnight', async (t) => {
+      const rig = await startRig(t, { engine, scenario: 'forecast-down' });
+      const phones = [];
+      for (const summaryTime of ['07:00', '07:03', '23:58']) {
+        const id = await rig.put({ summary: true, summaryTime, locale: 'en' });
+        phones.push(rig.phone(id));
+      }
+      for (const [clock, expected] of [
+        ['07:04', [0, 0, 0]],
+        ['07:05', [1, 0, 0]],
+        ['07:08', [1, 1, 0]],
+        ['23:58', [1, 1, 1]],
+      ]) {
+        await rig.goTo(at(clock));
+        const received = await Promise.all(phones.map((read) => read()));
+        assert.deepEqual(
+          received.map((alerts) => alerts.length),
+          expected,
+          clock
+        );
+      }
+      assert.match((await phones[0]())[0].body, /couldn't check rain/);
     });
   });
 

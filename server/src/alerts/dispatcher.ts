@@ -5,11 +5,11 @@ import { interestsIn } from '../storage/installs.ts';
 import { claimVisits, finishVisit, type Visit } from '../storage/visits.ts';
 import type { AlertContext } from './context.ts';
 import { sendRainAlerts } from './rain.ts';
-import { nextSummaryAt, sendSummaries } from './summary.ts';
+import { sendSummaries } from './summary.ts';
 import { sendWarnings } from './warnings.ts';
 import { createWorker, type Worker } from './worker.ts';
 
-export const WEATHER_CHECK_EVERY = 3 * MINUTE;
+const WEATHER_CHECK_EVERY = 3 * MINUTE;
 const REGIONS_AT_ONCE = 16;
 
 /** Sends whatever a region's installs should have by now. It keeps no memory of earlier visits. */
@@ -33,22 +33,18 @@ const visitRegion = async (
   // The region answers under the code that its installs are stored with.
   const subscribed = { ...region, code: regionCode };
   const { summaryMinutes, toggles } = await interestsIn(db, regionCode);
-  const outcomes = await Promise.allSettled([
+  const sendings = [
     sendSummaries(context, subscribed, summaryMinutes, now),
-    toggles.includes('rainNow') ? sendRainAlerts(context, subscribed) : 0,
-    toggles.some((toggle) => toggle !== 'rainNow')
-      ? sendWarnings(context, subscribed, toggles)
-      : 0,
-  ]);
-  let delivered = 0;
-  for (const outcome of outcomes) {
-    if (outcome.status === 'rejected') throw outcome.reason;
-    delivered += outcome.value;
-  }
-  if (delivered > 0) log.debug({ regionCode, delivered }, 'Sent alerts');
+    toggles.includes('rainNow') && sendRainAlerts(context, subscribed),
+    toggles.some((toggle) => toggle !== 'rainNow') &&
+      sendWarnings(context, subscribed, toggles),
+  ] as const;
+  // One that fails must not leave the others running after the visit.
+  await Promise.allSettled(sendings);
+  const [nextSummaryAt] = await Promise.all(sendings);
 
   const nextAt = Math.min(
-    nextSummaryAt(summaryMinutes, now),
+    nextSummaryAt,
     toggles.length > 0 ? now + WEATHER_CHECK_EVERY : Infinity
   );
   await finishVisit(db, visit, nextAt === Infinity ? null : nextAt);

@@ -23,7 +23,7 @@ interface Onset {
 }
 
 /** Precipitation now, after an hour that was seen to be dry. A missing hour is not dry. */
-export const onsetIn = (
+const onsetIn = (
   { latest, hourBefore }: RecentObservations,
   now: Instant
 ): Onset | null =>
@@ -45,14 +45,14 @@ const silencedAfter = (onset: Onset, now: Instant): Instant =>
 export const sendRainAlerts = async (
   context: AlertContext,
   region: Region
-): Promise<number> => {
+): Promise<void> => {
   const observations = await context.forecast.recentObservations(region);
   const now = context.now();
   const onset = onsetIn(observations, now);
-  if (!onset) return 0;
+  if (!onset) return;
 
   const { name } = placeOf(region);
-  return fanOut(context, {
+  await fanOut(context, {
     alertId: `rain:${koreaIso(onset.at)}`,
     kind: 'rainNow',
     regionCode: region.code,

@@ -33,9 +33,9 @@ export const sendWarnings = async (
   context: AlertContext,
   region: Region,
   toggles: WeatherToggle[]
-): Promise<number> => {
+): Promise<void> => {
   const known = await context.forecast.warningsFor(region);
-  if (known === null) return 0;
+  if (known === null) return;
 
   const { db } = context;
   const now = context.now();
@@ -56,13 +56,12 @@ export const sendWarnings = async (
 
   const { name } = placeOf(region);
   const keepUntil = startOfKoreaDay(now) + REMEMBERED_FOR;
-  let delivered = 0;
   for (const warning of standing) {
     const kind = toggleFor(warning.type);
     if (!toggles.includes(kind)) continue;
     const alertId = `warning:${warning.alertId}`;
     await keepWarningAlert(db, alertId, keepUntil);
-    delivered += await fanOut(context, {
+    await fanOut(context, {
       alertId,
       kind,
       warningType: warning.type,
@@ -74,5 +73,4 @@ export const sendWarnings = async (
         warningAlert(language, name[language], warning, now),
     });
   }
-  return delivered;
 };

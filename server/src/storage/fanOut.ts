@@ -24,6 +24,8 @@ const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
 /** A condition on `installs`. */
 export type Audience = Expression<SqlBool>;
 
+type Wording = (language: Language) => AlertText;
+
 export interface Notice {
   alertId: string;
   kind: AlertToggle;
@@ -32,8 +34,8 @@ export interface Notice {
   audience: Audience;
   expiresAt: Instant;
   keepUntil: Instant;
-  /** Called at most once, and only if someone is still waiting for the alert. */
-  compose(): Promise<(language: Language) => AlertText>;
+  /** Called at most once, and only if someone is still waiting for the alert. Null sends nothing. */
+  compose(): Promise<Wording | null>;
 }
 
 export interface Delivery {
@@ -128,7 +130,7 @@ export const fanOut = async (
   delivery: Delivery,
   notice: Notice
 ): Promise<number> => {
-  let textIn: ((language: Language) => AlertText) | undefined;
+  let textIn: Wording | null = null;
   let delivered = 0;
   let first = BEFORE_EVERY_ID;
   for (;;) {
@@ -143,7 +145,8 @@ export const fanOut = async (
     const last = waiting.at(-1)?.install_id;
     if (last === undefined) return delivered;
 
-    const wording = (textIn ??= await notice.compose());
+    const wording: Wording | null = (textIn ??= await notice.compose());
+    if (!wording) return delivered;
     const page = sql`install_id between ${first} and ${last}`;
     // better-sqlite3 never waits, so give requests their turn.
     await setImmediate();
