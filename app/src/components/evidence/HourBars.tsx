@@ -97,17 +97,22 @@ export const HourBars = ({
         strokeWidth={1.5}
         strokeDasharray="5 4"
       />
-      {peakValue != null && (
-        <SvgText
-          x={`${Math.min(Math.max((100 * (peak + 0.5)) / marks.length, 9), 91)}%`}
-          y={y(peakValue) + (condition.falling ? 17 : -8)}
-          textAnchor="middle"
-          fontSize={13}
-          fontFamily={FONTS.bold}
-          fill={colors.text}>
-          {peakLabel}
-        </SvgText>
-      )}
+      {/* Drawn twice: the outlined copy clears the threshold line from behind the figure. */}
+      {peakValue != null &&
+        [6, 0].map((halo) => (
+          <SvgText
+            key={halo}
+            stroke={colors.card}
+            strokeWidth={halo}
+            x={`${Math.min(Math.max((100 * (peak + 0.5)) / marks.length, 9), 91)}%`}
+            y={y(peakValue) + (condition.falling ? 17 : -8)}
+            textAnchor="middle"
+            fontSize={13}
+            fontFamily={FONTS.bold}
+            fill={colors.text}>
+            {peakLabel}
+          </SvgText>
+        ))}
     </Svg>
   );
 };
