@@ -30,15 +30,21 @@ const webAddress = v.pipe(
 
 const isProxyList = (list: string): boolean =>
   list.split(',').every((entry) => {
-    const [address = ''] = entry.trim().split('/');
-    return /^(loopback|linklocal|uniquelocal)$/.test(address) || isIP(address);
+    const [address = '', prefix = '1'] = entry.trim().split('/');
+    const longestPrefix = isIP(address) === 4 ? 32 : 128;
+    return isIP(address)
+      ? Number(prefix) >= 1 && Number(prefix) <= longestPrefix
+      : /^(loopback|linklocal|uniquelocal)$/.test(entry.trim());
   });
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 const environmentSchema = v.object(
   {
-    DATA_GO_KR_KEY: v.string(),
+    DATA_GO_KR_KEY: v.pipe(
+      v.string(),
+      v.regex(/^[^\s"']+$/, 'must be the key alone, with no spaces or quotes')
+    ),
     PROVIDER_URL: v.optional(webAddress, 'https://apis.data.go.kr'),
     PROVIDER_QUOTA: v.optional(wholeNumber(1, 1e12), '10000'),
     HOST: v.optional(v.string(), '127.0.0.1'),

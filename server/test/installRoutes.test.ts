@@ -128,6 +128,10 @@ for (const engine of ENGINES) {
         const { status, body } = await post('events', { installId, events });
         assert.deepEqual([status, body.field], [400, field]);
       }
+      assert.equal(
+        (await post('events', { installId, events: 'none' })).body.detail,
+        'events must be a JSON array'
+      );
       await rig.send('DELETE', `/installs/${other}`);
       assert.deepEqual(await senders(), [installId, other]);
 

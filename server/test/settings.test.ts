@@ -33,6 +33,24 @@ test('every wrong setting is named, and no value is repeated', () => {
   );
 });
 
+test('a key broken by a space or left in quotes, and an impossible range, are refused by name', () => {
+  for (const [name, value] of [
+    ['DATA_GO_KR_KEY', 'abc def=='],
+    ['DATA_GO_KR_KEY', '"abc%2Bdef"'],
+    ['TRUST_PROXY', 'loopback, 10.0.0.0/99'],
+  ]) {
+    assert.throws(
+      () => readSettings({ DATA_GO_KR_KEY: 'a+b/c==', [name]: value }),
+      { message: new RegExp(`^${name} must`) }
+    );
+  }
+  const TRUST_PROXY = 'loopback, 10.0.0.0/8, fd00::/64, 192.0.2.1';
+  assert.equal(
+    readSettings({ DATA_GO_KR_KEY: 'a%2Bb', TRUST_PROXY }).trustProxy,
+    TRUST_PROXY
+  );
+});
+
 test('without a key the server refuses to start, and says how to get one', () => {
   const main = fileURLToPath(new URL('../src/main.ts', import.meta.url));
   const { status, stderr } = spawnSync(

@@ -56,7 +56,11 @@ export type Api = FastifyInstance<
 const compileValidator: FastifySchemaCompiler<v.GenericSchema> =
   ({ schema, httpPart = 'request' }) =>
   (input) => {
-    const result = v.safeParse(schema, input, { abortEarly: true });
+    const result = v.safeParse(schema, input, {
+      abortEarly: true,
+      // For schemas with no words of their own; valibot's would quote the input.
+      message: ({ expected }) => `must be a JSON ${expected?.toLowerCase()}`,
+    });
     if (result.success) return { value: result.output };
     const [issue] = result.issues;
     return {

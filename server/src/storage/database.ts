@@ -79,14 +79,18 @@ export const openDatabase = async (
   { dataDir, databaseUrl }: Pick<Settings, 'dataDir' | 'databaseUrl'>,
   log?: Logger
 ): Promise<Database> => {
-  const db = new Kysely<Tables>({
-    dialect: databaseUrl ? postgres(databaseUrl, log) : sqlite(dataDir),
-  });
+  let db: Database | undefined;
   try {
+    db = new Kysely<Tables>({
+      dialect: databaseUrl ? postgres(databaseUrl, log) : sqlite(dataDir),
+    });
     await migrate(db);
     return db;
-  } catch (error) {
-    await db.destroy();
-    throw error;
+  } catch (cause) {
+    await db?.destroy();
+    const setting = databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+    const { message, code } = cause as NodeJS.ErrnoException;
+    // No `cause`: its other fields can hold the URL and its password.
+    throw new Error(`Could not open ${setting}'s database: ${message || code}`);
   }
 };
