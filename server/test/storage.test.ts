@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { describe, test } from 'node:test';
+import { inspect } from 'node:util';
 
 import fc from 'fast-check';
 import { sql } from 'kysely';
@@ -21,7 +24,13 @@ import {
   requestVisit,
   VISIT_LEASE,
 } from '../src/storage/visits.ts';
-import { ENGINES, ON_POSTGRES, testDatabase } from './support/databases.ts';
+import {
+  createStore,
+  ENGINES,
+  ON_POSTGRES,
+  openStore,
+  testDatabase,
+} from './support/databases.ts';
 import { at, dump, GANGNAM, prefs } from './support/rig.ts';
 import { until } from './support/until.ts';
 
@@ -198,3 +207,28 @@ test(
     assert.equal(installs.length, 3);
   }
 );
+
+test('after the purge, no SQLite file holds a byte of a deleted install', async (t) => {
+  const store = await createStore();
+  const db = await openStore(store);
+  t.after(() => db.destroy().then(store.remove));
+  const id = randomUUID();
+  await savePrefs(db, id, { ...RAIN, pushToken: 'secret-token' }, NOW);
+  await deliver(db, 'rain:1');
+  await deleteInstall(db, id);
+  await purgeInstallData(db, NOW);
+  for (const file of await readdir(store.dataDir)) {
+    const bytes = await readFile(join(store.dataDir, file));
+    assert.ok(!bytes.includes(id) && !bytes.includes('secret-token'), file);
+  }
+});
+
+test('a database that cannot be opened is named by its setting, without its password', async () => {
+  await assert.rejects(
+    openStore({ databaseUrl: 'postgres://user:secret@127.0.0.1:port/db' }),
+    (error) => {
+      assert.match(error.message, /DATABASE_URL.*Invalid URL/);
+      return !inspect(error).includes('secret');
+    }
+  );
+});

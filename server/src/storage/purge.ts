@@ -1,8 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { sql } from 'kysely';
+
 import type { Instant } from '@weather-prep/core';
 
 import type { Database } from './database.ts';
+import { isPostgres } from './dialect.ts';
 import { purgeSomeAlerts } from './inbox.ts';
 import { purgeSomeEvents } from './stats.ts';
 
@@ -15,4 +18,6 @@ export const purgeInstallData = async (
   for (const purgeSome of [purgeSomeAlerts, purgeSomeEvents]) {
     while (!signal?.aborted && (await purgeSome(db, now))) await setImmediate();
   }
+  // SQLite's log keeps earlier copies of pages, deleted rows included.
+  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 };
