@@ -26,6 +26,8 @@ export const HourBars = ({
   const labelEvery = Math.ceil(marks.length / 8);
   const peak = marks.findIndex(({ value }) => value === condition.peak?.value);
   const peakValue = marks[peak]?.value;
+  // Under a low that stays above its threshold, the figure would read as the line's own.
+  const isLabelBelow = condition.falling && condition.level === 'needed';
 
   return (
     <Svg width="100%" height={HEIGHT}>
@@ -105,7 +107,7 @@ export const HourBars = ({
             stroke={colors.card}
             strokeWidth={halo}
             x={`${Math.min(Math.max((100 * (peak + 0.5)) / marks.length, 9), 91)}%`}
-            y={y(peakValue) + (condition.falling ? 17 : -8)}
+            y={y(peakValue) + (isLabelBelow ? 17 : -8)}
             textAnchor="middle"
             fontSize={13}
             fontFamily={FONTS.bold}
