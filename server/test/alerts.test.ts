@@ -57,6 +57,14 @@ for (const engine of ENGINES) {
       assert.equal((await read()).at(-1).id, 'summary:2027-07-14');
     });
 
+    test('comes on time after a clock that ran nine hours fast is corrected', async (t) => {
+      const rig = await startRig(t, { engine, start: at('15:00') });
+      const read = rig.phone(await rig.put({ summary: true }));
+      await rig.goTo(at('06:00'));
+      await rig.goTo(at('07:00'));
+      assert.deepEqual(ids(await read()), ['summary:2027-07-12']);
+    });
+
     test('comes once a date, whatever the time and region are changed to', async (t) => {
       const rig = await startRig(t, { engine, start: at('07:00') });
       const id = await rig.put({ summary: true });

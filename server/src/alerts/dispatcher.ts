@@ -2,7 +2,12 @@ import { MINUTE } from '@weather-prep/core';
 import { resolveRegion } from '@weather-prep/core/regions';
 
 import { interestsIn } from '../storage/installs.ts';
-import { claimVisits, finishVisit, type Visit } from '../storage/visits.ts';
+import {
+  claimVisits,
+  finishVisit,
+  requestAllVisits,
+  type Visit,
+} from '../storage/visits.ts';
 import type { AlertContext } from './context.ts';
 import { sendRainAlerts } from './rain.ts';
 import { sendSummaries } from './summary.ts';
@@ -50,11 +55,20 @@ const visitRegion = async (
   await finishVisit(db, visit, nextAt === Infinity ? null : nextAt);
 };
 
-export const createDispatcher = (context: AlertContext): Worker =>
-  createWorker({
+export const createDispatcher = (context: AlertContext): Worker => {
+  const { db, log } = context;
+  let claimedAt = Infinity;
+  return createWorker({
     concurrency: REGIONS_AT_ONCE,
-    claim: (most) => claimVisits(context.db, context.now(), most),
+    async claim(most) {
+      const now = context.now();
+      // At start, or once the clock is set back, visits may have been planned by a wrong clock.
+      if (now < claimedAt) await requestAllVisits(db, now);
+      claimedAt = now;
+      return claimVisits(db, now, most);
+    },
     perform: (visit) => visitRegion(context, visit),
     onFailure: (err) =>
-      context.log.error({ err }, 'Sending alerts failed, and will be retried'),
+      log.error({ err }, 'Sending alerts failed, and will be retried'),
   });
+};

@@ -33,6 +33,17 @@ export const requestVisit = async (
     .execute();
 };
 
+export const requestAllVisits = async (
+  db: Database,
+  now: Instant
+): Promise<void> => {
+  await db
+    .updateTable('region_visits')
+    .set({ due_at: now })
+    .where('due_at', '>', now)
+    .execute();
+};
+
 /** Leases the regions that have waited longest. No two processes get the same one. */
 export const claimVisits = (
   db: Database,
