@@ -2,7 +2,7 @@ import type { Region, RegionMatch } from '../model/region.ts';
 import { districtCodeOf, parentCodeOf, SEJONG_DISTRICT } from './codes.ts';
 import { createNearest, type Position } from './nearest.ts';
 import { currentCodeOf } from './renumbering.ts';
-import { RegionRows } from './rows.ts';
+import { cellAt, RegionRows } from './rows.ts';
 import { RegionSearch } from './search/search.ts';
 import type { RegionTable } from './table.ts';
 
@@ -43,6 +43,8 @@ export function createRegionAtlas(table: RegionTable): RegionAtlas {
     const descendantPrefix = parent?.replace(/(000)?00000$/, '') ?? '';
     // Rows are sorted by code, so a region's descendants follow it unbroken.
     for (let row = parentRow + 1; row < codes.length; row++) {
+      // Spares the picker's first screen the string work on every neighbourhood.
+      if (parent === null && cellAt(codes, row) % 1e8 !== 0) continue;
       const code = String(codes[row]);
       if (!code.startsWith(descendantPrefix)) break;
       if (code !== SEJONG_DISTRICT && parentCodeOf(code) === parent) {

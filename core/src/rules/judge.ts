@@ -1,5 +1,5 @@
 import { isExpired, stampOf } from '../bundle/stamps.ts';
-import { WEEK_DAYS } from '../bundle/timeline.ts';
+import { hoursByTime, WEEK_DAYS } from '../bundle/timeline.ts';
 import type { ForecastBundle, Product } from '../model/bundle.ts';
 import { lowest, roundTenths } from '../numbers.ts';
 import { DAY } from '../time.ts';
@@ -64,12 +64,16 @@ const conditionOf = (threshold: Threshold, finding: Finding): Condition => {
 export const gapsIn = (conditions: readonly Condition[]): Condition[] =>
   conditions.filter(({ level, excuse }) => level === 'unknown' && !excuse);
 
+const productsOf = (samples: Sample[]): Product[] => [
+  ...new Set(samples.map(({ product }) => product)),
+];
+
 const isBeyondReach = (
   { bundle, day, now, isToday }: DayWindow,
   { samples }: Condition
 ): boolean =>
   !isToday &&
-  samples.every(({ product }) => {
+  productsOf(samples).every((product) => {
     const reach = REACH_DAYS[product];
     const stamp = stampOf(bundle, product);
     return (
@@ -107,7 +111,7 @@ const judgeItem = (window: DayWindow, item: Item): ItemVerdict => {
 
   const products = new Set(
     conditions.flatMap(({ samples, value, excuse }) =>
-      excuse && value === null ? [] : samples.map(({ product }) => product)
+      excuse && value === null ? [] : productsOf(samples)
     )
   );
   const sources = [
@@ -136,20 +140,22 @@ const judgeItem = (window: DayWindow, item: Item): ItemVerdict => {
   };
 };
 
+const judgeWindow = (window: DayWindow): ItemVerdict[] =>
+  ITEMS.map((item) => judgeItem(window, item));
+
 /** The six verdicts for the rest of today, or for a later day. */
 export const judgeDay = (
   bundle: ForecastBundle,
   now: Instant,
   daysAhead = 0
-): ItemVerdict[] => {
-  const window = windowOf(bundle, now, daysAhead);
-  return ITEMS.map((item) => judgeItem(window, item));
-};
+): ItemVerdict[] => judgeWindow(windowOf(bundle, now, daysAhead));
 
 export const judgeWeek = (
   bundle: ForecastBundle,
   now: Instant
-): ItemVerdict[][] =>
-  Array.from({ length: WEEK_DAYS }, (_, daysAhead) =>
-    judgeDay(bundle, now, daysAhead)
+): ItemVerdict[][] => {
+  const points = hoursByTime(bundle);
+  return Array.from({ length: WEEK_DAYS }, (_, daysAhead) =>
+    judgeWindow(windowOf(bundle, now, daysAhead, points))
   );
+};

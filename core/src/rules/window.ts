@@ -32,12 +32,12 @@ export interface DayWindow {
 export const windowOf = (
   bundle: ForecastBundle,
   now: Instant,
-  daysAhead: number
+  daysAhead: number,
+  points = hoursByTime(bundle)
 ): DayWindow => {
   const isToday = daysAhead === 0;
   const day = startOfKoreaDay(now) + daysAhead * DAY;
   const from = isToday ? startOfHour(now) : day;
-  const points = hoursByTime(bundle);
   const slots: Slot[] = [];
   for (let at = from; at < day + DAY; at += HOUR) {
     slots.push({ at, hour: (at - day) / HOUR, point: points.get(at) });
