@@ -65,6 +65,15 @@ for (const engine of ENGINES) {
       assert.doesNotMatch((await dump(rig.db)).join('\n'), /^pushes/m);
     });
 
+    test('is not asked again for an alert that has since been turned off', async (t) => {
+      const { rig, posts } = await start(t, () => 503);
+      const id = await rig.put(WITH_TOKEN);
+      await rig.goTo(at('07:00'));
+      await rig.put({ ...WITH_TOKEN, summary: false, heatWave: true }, id);
+      await rig.goTo(at('07:30'));
+      assert.equal(posts.length, 1);
+    });
+
     test('drops an install by calling its token dead', async (t) => {
       const { rig } = await start(t, () => 410);
       await rig.put(WITH_TOKEN);

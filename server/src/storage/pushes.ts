@@ -3,6 +3,7 @@ import type { Alert, Instant } from '@weather-prep/core';
 import type { Database } from './database.ts';
 import { isPostgres } from './dialect.ts';
 import { toAlert } from './inbox.ts';
+import { TOGGLE_COLUMN } from './installs.ts';
 
 const PUSH_LEASE = 60_000;
 
@@ -73,7 +74,7 @@ export const claimPushes = (
     .returning(['install_id as installId', 'alert_id as alertId', 'attempts'])
     .execute();
 
-/** Read at the last moment: null once the alert has expired, or the install or its token is gone. */
+/** Read at the last moment: null once the alert has expired or been turned off, or the install or its token is gone. */
 export const payloadOf = async (
   db: Database,
   push: Push,
@@ -84,13 +85,16 @@ export const payloadOf = async (
     .innerJoin('installs', 'installs.install_id', 'inbox.install_id')
     .innerJoin('messages', 'messages.message_id', 'inbox.message_id')
     .selectAll('messages')
-    .select('push_token')
+    .select(['push_token', 'summary_minute', ...Object.values(TOGGLE_COLUMN)])
     .where('inbox.install_id', '=', push.installId)
     .where('inbox.alert_id', '=', push.alertId)
     .executeTakeFirst();
-  return row?.push_token && row.expires_at > now
-    ? { pushToken: row.push_token, alert: toAlert(row) }
-    : null;
+  if (!row?.push_token || row.expires_at <= now) return null;
+  const isWanted =
+    row.kind === 'summary'
+      ? row.summary_minute !== null
+      : row[TOGGLE_COLUMN[row.kind]] === 1;
+  return isWanted ? { pushToken: row.push_token, alert: toAlert(row) } : null;
 };
 
 export const postponePush = async (
