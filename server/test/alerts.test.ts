@@ -245,6 +245,26 @@ for (const engine of ENGINES) {
       assert.deepEqual((await rig.inbox(id)).alerts, []);
     });
 
+    test('someone who opts in after a downgrade hears of the next upgrade, which is no news to the others', async (t) => {
+      const warnings = [
+        event('05:00', 'issue', 'warning'),
+        event('12:00', 'change', 'advisory'),
+        event('14:00', 'change', 'warning'),
+      ];
+      const rig = await startRig(t, { engine, scenario: { warnings } });
+      const early = await rig.put({ heavyRain: true });
+      await rig.goTo(at('12:05'));
+      const late = await rig.put({ heavyRain: true });
+      await rig.goTo(at('14:05'));
+      assert.deepEqual(titles((await rig.inbox(early)).alerts), [
+        '강남구 호우경보',
+      ]);
+      assert.deepEqual(titles((await rig.inbox(late)).alerts), [
+        '강남구 호우주의보',
+        '강남구 호우경보',
+      ]);
+    });
+
     test('the third level is an upgrade, a typhoon goes under heavy rain, and other types are ignored', async (t) => {
       const warnings = [
         event('07:00', 'issue', 'warning', 'heatWave'),

@@ -58,7 +58,7 @@ test('recorded: a summer of heat, replayed', WITH_RECORDINGS, () => {
   assert.deepEqual(at('L1072610', '08-27 12:00'), [
     {
       id: 'L1072610:heatWave:0:202608181600',
-      alertId: 'L1072610:heatWave:1:202608181600',
+      downgradeOf: ['L1072610:heatWave:1:202608181600'],
       type: 'heatWave',
       level: 'advisory',
       areaCode: 'L1072610',
@@ -93,7 +93,9 @@ const alertHours = (rows) => {
   const seen = new Set();
   return Array.from({ length: 24 }, (_, hour) => hour).filter((hour) => {
     const before = seen.size;
-    for (const { alertId } of atHour(rows, hour)) seen.add(alertId);
+    for (const { id, downgradeOf } of atHour(rows, hour)) {
+      if (!downgradeOf.some((higher) => seen.has(higher))) seen.add(id);
+    }
     return seen.size > before;
   });
 };
@@ -115,6 +117,15 @@ test('an issue and an upgrade alert; a reissue, extension, correction, downgrade
       row(10, 1, { warnStress: 1 }),
       row(12, 7),
       row(14, 7, { warnStress: 2 }),
+    ]),
+    [10, 14]
+  );
+  assert.deepEqual(
+    alertHours([
+      row(10, 1, { warnStress: 2 }),
+      row(12, 7),
+      row(14, 7, { warnStress: 1 }),
+      row(16, 7, { warnStress: 2 }),
     ]),
     [10, 14]
   );

@@ -10,9 +10,9 @@ import {
 } from '@weather-prep/core';
 import { placeOf } from '@weather-prep/core/regions';
 
-import { chose, fanOut } from '../storage/fanOut.ts';
+import { choseAndHadNoneOf, fanOut } from '../storage/fanOut.ts';
 import {
-  keepWarningAlert,
+  keepWarningAlerts,
   liveWarningAlerts,
   moveWarningExpiry,
 } from '../storage/inbox.ts';
@@ -20,6 +20,8 @@ import type { WeatherToggle } from '../storage/installs.ts';
 import type { AlertContext } from './context.ts';
 
 const REMEMBERED_FOR = 7 * DAY;
+
+const alertIdOf = (warningId: string): string => `warning:${warningId}`;
 
 const toggleFor = (type: WarningType): WeatherToggle =>
   type === 'typhoon' ? 'heavyRain' : type;
@@ -59,14 +61,15 @@ export const sendWarnings = async (
   for (const warning of standing) {
     const kind = toggleFor(warning.type);
     if (!toggles.includes(kind)) continue;
-    const alertId = `warning:${warning.alertId}`;
-    await keepWarningAlert(db, alertId, keepUntil);
+    const alertId = alertIdOf(warning.id);
+    const higherAlerts = warning.downgradeOf.map(alertIdOf);
+    await keepWarningAlerts(db, [alertId, ...higherAlerts], keepUntil);
     await fanOut(context, {
       alertId,
       kind,
       warningType: warning.type,
       regionCode: region.code,
-      audience: chose(kind),
+      audience: choseAndHadNoneOf(kind, higherAlerts),
       expiresAt: expiryOf(warning.type),
       keepUntil,
       compose: async () => (language) =>

@@ -53,7 +53,7 @@ const todaysWarnings = (
       ({ startsAt }) =>
         !startsAt || Date.parse(startsAt) < startOfKoreaDay(now) + DAY
     )
-    .map(({ alertId, ...warning }) => warning);
+    .map(({ downgradeOf, ...warning }) => warning);
 
 const hourOf = (
   at: Instant,

@@ -22,11 +22,8 @@ export interface RecentObservations {
 }
 
 export interface RegionWarning extends Warning {
-  /**
-   * The id of this episode at its highest level so far. An upgrade changes it;
-   * a reissue, an extension or a downgrade does not. Alert once for each.
-   */
-  alertId: string;
+  /** For a downgrade, the ids of the episode's higher levels: it is news only to someone who had none. */
+  downgradeOf: string[];
 }
 
 export interface ProviderHealth {

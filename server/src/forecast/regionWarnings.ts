@@ -29,13 +29,15 @@ const warningsOf = (
   const idAt = (grade: number): string =>
     `${opening.area}:${type}:${grade}:${start}`;
 
-  let peak = 0;
-  return highestSpells(episode).flatMap((spell) => {
-    peak = Math.max(peak, spell.grade);
+  const spells = highestSpells(episode);
+  return spells.flatMap((spell, index) => {
     if (spell.until <= now) return [];
+    const earlier = spells.slice(0, index).map(({ grade }) => grade);
+    const isDowngrade = (earlier.at(-1) ?? 0) > spell.grade;
+    const higher = new Set(earlier.filter((grade) => grade > spell.grade));
     return {
       id: idAt(spell.grade),
-      alertId: idAt(peak),
+      downgradeOf: isDowngrade ? [...higher].map(idAt) : [],
       type,
       level: spell.grade === 0 ? 'advisory' : 'warning',
       ...(spell.grade === SEVERE && { severe: true }),

@@ -60,11 +60,22 @@ export const choseRainAndHadNoneAfter = (after: Instant): Audience =>
     limit 1
   ) is null`;
 
-const waitingFor = (notice: Notice): Audience =>
-  sql`region_code = ${notice.regionCode} and ${notice.audience} and (
+const lacks = (alertId: string): Audience =>
+  sql`(
     select 1 from inbox
-    where inbox.install_id = installs.install_id and alert_id = ${notice.alertId}
+    where inbox.install_id = installs.install_id and alert_id = ${alertId}
   ) is null`;
+
+export const choseAndHadNoneOf = (
+  toggle: WeatherToggle,
+  alertIds: string[]
+): Audience =>
+  sql
+    .join([chose(toggle), ...alertIds.map(lacks)], sql` and `)
+    .$castTo<SqlBool>();
+
+const waitingFor = (notice: Notice): Audience =>
+  sql`region_code = ${notice.regionCode} and ${notice.audience} and ${lacks(notice.alertId)}`;
 
 /** Runs inside a transaction, so that a text, its inbox rows and their pushes appear together. */
 const deliverText = async (

@@ -75,16 +75,16 @@ export const moveWarningExpiry = async (
 };
 
 /** In every region, as an install may have moved within the warning's area. */
-export const keepWarningAlert = async (
+export const keepWarningAlerts = async (
   db: Database,
-  alertId: string,
+  alertIds: string[],
   keepUntil: Instant
 ): Promise<void> => {
   await db
     .updateTable('messages')
     .set({ keep_until: keepUntil })
     .where('warning_type', 'is not', null)
-    .where('alert_id', '=', alertId)
+    .where('alert_id', 'in', alertIds)
     .where('keep_until', '<', keepUntil)
     .execute();
 };
