@@ -165,6 +165,23 @@ test('the dust forecast outlives the readings, and the station list its own feed
   );
 });
 
+test('while a group of cells fails, a sound one is kept waiting for 15 seconds at most', async (t) => {
+  const regions = CELLS.slice(0, 7);
+  const failing = regions.slice(0, -1);
+  const rig = await forecastRig(t, {
+    ...START,
+    regions,
+    scenario: {
+      outages: [{ target: 'forecast', failure: 'blocked', where: failing }],
+    },
+  });
+  for (const region of failing) {
+    await rig.bundle(region);
+    rig.advance(0.25);
+  }
+  assert.deepEqual((await rig.bundle(regions.at(-1))).missing, []);
+});
+
 test('one blip is tried again within the request', async (t) => {
   const rig = await forecastRig(t, START);
   let hasFailed = false;

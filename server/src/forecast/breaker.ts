@@ -16,6 +16,9 @@ export class Breaker {
   #allPausedUntil = -Infinity;
   #failingPausedUntil = -Infinity;
 
+  /** `soundWaitAtMost` limits each pause of the subjects that have not failed. */
+  constructor(private readonly soundWaitAtMost = Infinity) {}
+
   /** No failure since the last success. */
   get isClean(): boolean {
     return this.#streak === 0;
@@ -49,7 +52,12 @@ export class Breaker {
       this.#pauses += 1;
       this.#failingPausedUntil = now + backoff(this.#pauses);
     }
-    if (isNew) this.#allPausedUntil = this.#failingPausedUntil;
+    if (isNew && now >= this.#allPausedUntil) {
+      this.#allPausedUntil = Math.min(
+        this.#failingPausedUntil,
+        now + this.soundWaitAtMost
+      );
+    }
   }
 
   /** For a refusal that is about the key, and so holds for every subject. */

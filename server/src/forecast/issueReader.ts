@@ -16,6 +16,7 @@ import type { Logger } from '../log.ts';
 import { ProviderError } from '../sources/failure.ts';
 import type { Ask, Feed, Issue } from '../sources/feed.ts';
 import type { Gateway } from '../sources/gateway.ts';
+import { backoff } from './backoff.ts';
 import { Breaker } from './breaker.ts';
 import type { Quota, Standing } from './quota.ts';
 
@@ -73,7 +74,8 @@ export const createIssueReader = ({
   const laneOf = (feedName: string): Lane => {
     const lane = lanes.get(feedName) ?? {
       queue: new PQueue({ concurrency: READS_AT_ONCE }),
-      faults: new Breaker(),
+      // A fault can be local, while a late issue is late everywhere.
+      faults: new Breaker(backoff(1)),
       late: new LRUCache({ max: 32, memoMethod: () => new Breaker() }),
     };
     lanes.set(feedName, lane);
