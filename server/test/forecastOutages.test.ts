@@ -182,6 +182,17 @@ test('while a group of cells fails, a sound one is kept waiting for 15 seconds a
   assert.deepEqual((await rig.bundle(regions.at(-1))).missing, []);
 });
 
+test('a clock that is set back does not make each request read the warnings again', async (t) => {
+  const rig = await forecastRig(t, START);
+  for (let reading = 0; reading < 36; reading += 1, rig.advance(5))
+    await rig.service.warningsFor(GANGNAM);
+  rig.advance(-9 * 60);
+  rig.standin.resetCalls();
+  for (let request = 0; request < 5; request += 1)
+    await rig.service.warningsFor(GANGNAM);
+  assert.equal(rig.standin.calls(), 1);
+});
+
 test('one blip is tried again within the request', async (t) => {
   const rig = await forecastRig(t, START);
   let hasFailed = false;

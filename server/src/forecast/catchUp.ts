@@ -45,7 +45,7 @@ export const catchUp = async <Data>(
       const reply = await reader.read({ feed, issue, held, standing });
       holder.state = withReply(feed, holder.state, reply, now());
       if (reply.issuedAt < issue) return 'older';
-      holder.state = withDone(holder.state, [issue]);
+      holder.state = withDone(holder.state, issue, now());
       return 'read';
     } catch (err) {
       if (err instanceof ProviderError) return err.kind;
@@ -78,7 +78,7 @@ export const catchUp = async <Data>(
   for (const [issue, pending] of attempts) {
     const outcome = await pending;
     if (hasNewest && NOT_COMING.includes(outcome)) {
-      holder.state = withDone(holder.state, [issue]);
+      holder.state = withDone(holder.state, issue, now());
     } else if (outcome !== 'read' && outcome !== 'heldBack') {
       failed = true;
     }

@@ -1,4 +1,4 @@
-import type { Instant } from '@weather-prep/core';
+import { HOUR, type Instant } from '@weather-prep/core';
 
 import type { Feed, Issue } from '../sources/feed.ts';
 import { dueIssue, nextIssueReadyAt } from '../sources/schedule.ts';
@@ -24,6 +24,9 @@ export const NEVER_READ: FeedState<never> = {
   failures: 0,
   retryAt: 0,
 };
+
+/** How far another process's clock, or a provider's, may run ahead of ours. */
+export const CLOCK_SKEW = HOUR;
 
 /** More than a day of the most frequent feed that looks back, the observation. */
 const ISSUES_REMEMBERED = 30;
@@ -51,12 +54,15 @@ export const isDue = <Data>(
   (!state.done.includes(dueIssue(feed.schedule, now)) ||
     earlierIssuesDue(feed, state, now).length > 0);
 
+/** Issues ahead of `now` are from a clock that was set back, and would crowd out the real ones. */
 export const withDone = <Data>(
   state: FeedState<Data>,
-  issues: readonly Instant[]
+  issue: Instant,
+  now: Instant
 ): FeedState<Data> => ({
   ...state,
-  done: [...new Set([...state.done, ...issues])]
+  done: [...new Set([...state.done, issue])]
+    .filter((done) => done <= now + CLOCK_SKEW)
     .sort((a, b) => b - a)
     .slice(0, ISSUES_REMEMBERED),
 });

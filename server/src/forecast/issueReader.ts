@@ -18,6 +18,7 @@ import type { Ask, Feed, Issue } from '../sources/feed.ts';
 import type { Gateway } from '../sources/gateway.ts';
 import { backoff } from './backoff.ts';
 import { Breaker } from './breaker.ts';
+import { CLOCK_SKEW } from './feedState.ts';
 import type { Quota, Standing } from './quota.ts';
 
 const READS_AT_ONCE = 16;
@@ -25,7 +26,6 @@ const SECOND_TRY_AFTER_MS = 200;
 const REFUSED_PAUSE = 10 * MINUTE;
 /** That the quota resets at Korean midnight is only reported, so we also ask hourly. */
 const QUOTA_PAUSE = HOUR;
-const CLOCK_SKEW = HOUR;
 
 const PRIORITY: Record<Standing, number> = {
   nation: 2,

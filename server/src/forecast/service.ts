@@ -28,8 +28,6 @@ import { type Copies, feedsOf } from './regionFeeds.ts';
 import { regionWarnings } from './regionWarnings.ts';
 import { REPORTED_SOURCES } from './stamps.ts';
 
-export * from './contract.ts';
-
 /** Milliseconds. The app gives up at 10 s. */
 const TIMING = { brief: 2000, full: 6000, call: 15_000 };
 
