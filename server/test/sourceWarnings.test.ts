@@ -58,7 +58,10 @@ test('recorded: a summer of heat, replayed', WITH_RECORDINGS, () => {
   assert.deepEqual(at('L1072610', '08-27 12:00'), [
     {
       id: 'L1072610:heatWave:0:202608181600',
-      downgradeOf: ['L1072610:heatWave:1:202608181600'],
+      downgradeOf: [
+        'L1072610:heatWave:1:202608181600',
+        'L1072610:heatWave:2:202608181600',
+      ],
       type: 'heatWave',
       level: 'advisory',
       areaCode: 'L1072610',
@@ -138,6 +141,13 @@ test('moving the start of an announced warning is not a new one', () => {
     row(13, 6, { takesEffect: 20 }),
   ];
   assert.deepEqual(alertHours(rows), [10]);
+});
+
+test('changed before it starts, a warning alerts again only if it is raised', () => {
+  const ahead = (hour, command, warnStress) =>
+    row(hour, command, { takesEffect: 18, warnStress });
+  assert.deepEqual(alertHours([ahead(10, 1, 1), ahead(12, 7, 0)]), [10]);
+  assert.deepEqual(alertHours([ahead(10, 1, 0), ahead(12, 7, 1)]), [10, 12]);
 });
 
 test('a lift by change leaves no gap before its replacement', () => {

@@ -22,7 +22,7 @@ export interface RecentObservations {
 }
 
 export interface RegionWarning extends Warning {
-  /** For a downgrade, the ids of the episode's higher levels: it is news only to someone who had none. */
+  /** Unless it is an upgrade, the ids of the episode's higher levels: it is news only to someone who had none. */
   downgradeOf: string[];
 }
 

@@ -17,6 +17,7 @@ import {
 import { wireTime } from './wireTime.ts';
 
 const SEVERE = 2;
+const GRADES = [0, 1, SEVERE];
 
 const warningsOf = (
   type: WarningType,
@@ -32,12 +33,11 @@ const warningsOf = (
   const spells = highestSpells(episode);
   return spells.flatMap((spell, index) => {
     if (spell.until <= now) return [];
-    const earlier = spells.slice(0, index).map(({ grade }) => grade);
-    const isDowngrade = (earlier.at(-1) ?? 0) > spell.grade;
-    const higher = new Set(earlier.filter((grade) => grade > spell.grade));
+    const isUpgrade = (spells[index - 1]?.grade ?? Infinity) < spell.grade;
+    const higher = GRADES.filter((grade) => grade > spell.grade);
     return {
       id: idAt(spell.grade),
-      downgradeOf: isDowngrade ? [...higher].map(idAt) : [],
+      downgradeOf: isUpgrade ? [] : higher.map(idAt),
       type,
       level: spell.grade === 0 ? 'advisory' : 'warning',
       ...(spell.grade === SEVERE && { severe: true }),

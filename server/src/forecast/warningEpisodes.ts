@@ -28,10 +28,13 @@ const applyEvent = (changes: Change[], event: WarningEvent): Change[] => {
   const grade = action === 'set' ? event.grade : null;
   // The later word overrules whatever was planned for its time or after.
   const kept = changes.filter((change) => change.at < at);
-  if ((kept.at(-1)?.grade ?? null) === grade) return kept;
-  const planned = changes
-    .slice(kept.length)
-    .find((change) => change.grade === grade);
+  const standing = kept.at(-1)?.grade ?? null;
+  if (standing === grade) return kept;
+  const overruled = changes.slice(kept.length);
+  // Regraded before it starts, a warning is still the one that was first announced.
+  const planned =
+    overruled.find((change) => change.grade === grade) ??
+    (standing === null ? overruled[0] : undefined);
   return [...kept, { at, grade, announcedAt: (planned ?? event).announcedAt }];
 };
 
