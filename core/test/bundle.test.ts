@@ -123,6 +123,7 @@ test('anything that is not a bundle is refused', () => {
     null,
     {},
     { ...bundle, fetchedAt: 'soon' },
+    { ...bundle, fetchedAt: '2027-02-31T07:00:00+09:00' },
     { ...bundle, hourly: [{}] },
   ]) {
     assert.equal(parseBundle(input), null);

@@ -8,7 +8,10 @@ export const regionCodeSchema = v.pipe(
   v.regex(/^\d{10}$/, 'must be a 10-digit region code, such as 1168000000')
 );
 
-const isReal = (text: string): boolean => !Number.isNaN(Date.parse(text));
+// Date.parse rolls 31 February over into March.
+const isReal = (text: string): boolean =>
+  !Number.isNaN(Date.parse(text)) &&
+  new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
 
 export const timestampSchema = v.pipe(
   v.string('must be an ISO 8601 time with an offset'),
