@@ -77,6 +77,8 @@ export const visitScene = async (name, options, look) => {
 
     await app.byId(`item-${item}`).click();
     await app.page.getByRole('dialog').waitFor();
+    // Half faded in, the sheet's colours are not its own.
+    await app.page.waitForFunction('document.getAnimations().length === 0');
     await look(app, 'evidence');
     await app.byId('evidence-close').click();
 
