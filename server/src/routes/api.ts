@@ -11,14 +11,14 @@ import Fastify, {
   type FastifyInstance,
   type FastifySchemaCompiler,
   type FastifyTypeProvider,
-  LogController,
 } from 'fastify';
 import * as v from 'valibot';
 
 import { MINUTE } from '@weather-prep/core';
 
+import type { Logger } from '../log.ts';
 import type { Settings } from '../settings.ts';
-import { answerError, badField, Problem, sendProblem } from './problem.ts';
+import { badField, errorAnswerer, Problem, sendProblem } from './problem.ts';
 
 export const MOST_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -87,13 +87,11 @@ const dismissClients = (server: Server): void => {
 /** The HTTP side with no routes yet: validation, limits and errors. */
 export const createApi = async (
   settings: Pick<Settings, 'rateLimit' | 'trustProxy'>,
-  log: FastifyBaseLogger
+  log: Logger
 ): Promise<Api> => {
+  const answerError = errorAnswerer(log);
+  // Fastify gets no logger: paths hold install ids, and its bookkeeping for each request slows /forecast.
   const api = Fastify({
-    loggerInstance: log,
-    // Paths hold install ids, and a logger for each request slows /forecast.
-    logController: new LogController({ disableRequestLogging: true }),
-    childLoggerFactory: (logger) => logger,
     bodyLimit: MOST_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy,

@@ -3,6 +3,8 @@ import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
+import type { Logger } from '../log.ts';
+
 /** RFC 9457. */
 export const problemSchema = v.object({
   title: v.string(),
@@ -41,18 +43,20 @@ export const sendProblem = (
     } satisfies v.InferOutput<typeof problemSchema>);
 
 /** Fastify's own refusals pass through; anything else is our fault, and its text stays in the log. */
-export const answerError = (
-  error: FastifyError | Problem,
-  request: FastifyRequest,
-  reply: FastifyReply
-): void => {
-  if (error instanceof Problem) {
-    sendProblem(reply, error);
-  } else if (error.statusCode && error.statusCode < 500) {
-    sendProblem(reply, new Problem(error.statusCode, error.message));
-  } else {
-    const route = `${request.method} ${request.routeOptions.url}`;
-    request.log.error({ err: error, route }, 'A request failed');
-    sendProblem(reply, new Problem(500, 'The server failed. Try again.'));
-  }
-};
+export const errorAnswerer =
+  (log: Logger) =>
+  (
+    error: FastifyError | Problem,
+    request: FastifyRequest,
+    reply: FastifyReply
+  ): void => {
+    if (error instanceof Problem) {
+      sendProblem(reply, error);
+    } else if (error.statusCode && error.statusCode < 500) {
+      sendProblem(reply, new Problem(error.statusCode, error.message));
+    } else {
+      const route = `${request.method} ${request.routeOptions.url}`;
+      log.error({ err: error, route }, 'A request failed');
+      sendProblem(reply, new Problem(500, 'The server failed. Try again.'));
+    }
+  };
