@@ -71,11 +71,13 @@ test('check 4: 15° after 18° is "3° colder than yesterday"', async (t) => {
 
 test('check 5: an offline relaunch shows the cache and its time', async (t) => {
   const app = await openToday(t);
+  // The clock runs, so a slow start may have left 07:10 behind.
+  const [fetchedAt] = (await app.text('refresh')).match(/07:1\d/);
   await app.setOffline(true);
-  await app.relaunch(() => app.clock.skipTo('2027-05-12 07:12'));
+  await app.relaunch(() => app.clock.skipTo('2027-05-12 07:22'));
   await app
     .byId('offline-banner')
-    .getByText('Showing data from 07:10, offline')
+    .getByText(`Showing data from ${fetchedAt}, offline`)
     .waitFor();
   assert.match(await app.text('item-umbrella'), /Needed/);
   await app.setOffline(false);
@@ -194,17 +196,15 @@ test('with the air service down, only dust is lost', async (t) => {
 
 test('the sheet takes the focus, closes on Escape or beside it, and gives the focus back', async (t) => {
   const app = await openToday(t);
-  const focused = () =>
-    app.page.evaluate(() => document.activeElement.dataset.testid);
   await app.byId('item-umbrella').click();
   await app.page.waitForFunction(() => document.activeElement.tagName === 'H1');
   await app.page.getByRole('dialog').waitFor();
   await app.page.keyboard.press('Escape');
   await app.byId('evidence').waitFor({ state: 'hidden' });
-  assert.equal(await focused(), 'item-umbrella');
+  await app.byId('item-umbrella').and(app.page.locator(':focus')).waitFor();
 
   await app.byId('item-water').click();
-  await app.byId('evidence').waitFor();
+  await app.page.getByRole('dialog').waitFor();
   await app.page.mouse.click(100, 5);
   await app.byId('evidence').waitFor({ state: 'hidden' });
 });

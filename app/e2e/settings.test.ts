@@ -96,7 +96,8 @@ test('check 10: the dark theme reaches every screen, sheet, picker and dialog of
     ['delete-server-data', 'confirm-dialog'],
   ]) {
     await app.byId(opener).click();
-    await app.byId(dialog).waitFor();
+    // It has the role only once it listens for Escape.
+    await app.page.getByRole('dialog').getByTestId(dialog).waitFor();
     await look(dialog);
     await app.page.keyboard.press('Escape');
     await app.byId(dialog).waitFor({ state: 'hidden' });

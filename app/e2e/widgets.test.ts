@@ -62,10 +62,10 @@ for (const locale of ['en-US', 'ko-KR']) {
   for (const fontScale of [1, 1.3, 2]) {
     test(`no widget clips its text in ${locale} at ${fontScale * 100}%`, async () => {
       const page = await browser.newPage({ locale });
-      await page.goto(`${preview.url}widgets.html?fontScale=${fontScale}`, {
-        waitUntil: 'networkidle',
-      });
+      await page.goto(`${preview.url}widgets.html?fontScale=${fontScale}`);
       const widgets = page.getByRole('img');
+      await widgets.first().waitFor();
+      await page.evaluate('document.fonts.ready');
       assert.equal(
         await widgets.count(),
         Object.keys(WIDGET_STATES).length * 6

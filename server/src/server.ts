@@ -1,7 +1,10 @@
 import type { Instant } from '@weather-prep/core';
 
 import { startBackground } from './background.ts';
-import { createForecastService } from './forecast/service.ts';
+import {
+  createForecastService,
+  type ForecastOptions,
+} from './forecast/service.ts';
 import { tuneHeap } from './heap.ts';
 import { createLogger, type Logger } from './log.ts';
 import { createApi } from './routes/api.ts';
@@ -13,6 +16,8 @@ export interface ServerOptions {
   settings: Settings;
   now: () => Instant;
   logger?: Logger;
+  /** How long to wait for the providers, in real time. */
+  timing?: ForecastOptions['timing'];
 }
 
 export interface RunningServer {
@@ -28,11 +33,12 @@ export const startServer = async ({
   settings,
   now,
   logger: log = createLogger(settings),
+  timing,
 }: ServerOptions): Promise<RunningServer> => {
   tuneHeap();
   const api = await createApi(settings, log);
   const db = await openDatabase(settings, log);
-  const forecast = createForecastService({ db, now, log, settings });
+  const forecast = createForecastService({ db, now, log, settings, timing });
   const services = { db, now, log, forecast };
   registerRoutes(api, services);
 

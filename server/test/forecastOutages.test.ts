@@ -9,9 +9,9 @@ import {
   GANGNAM,
   iso,
   kst,
-  PATIENT,
   stampOf,
 } from './support/forecastRig.ts';
+import { PATIENT } from './support/patient.ts';
 
 const FAILURES = [
   'no-data',

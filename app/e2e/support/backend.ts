@@ -6,6 +6,7 @@ import { startStandin } from '@weather-prep/standin';
 
 import { startServer } from '../../../server/src/server.ts';
 import { readSettings } from '../../../server/src/settings.ts';
+import { PATIENT } from '../../../server/test/support/patient.ts';
 
 /** The real server on a temporary SQLite file, reading the stand-in. Pushes its undoing onto `cleanups`. */
 export const startBackend = async (
@@ -20,6 +21,7 @@ export const startBackend = async (
 
   const server = await startServer({
     now,
+    timing: PATIENT,
     settings: readSettings({
       LOG_LEVEL: 'silent',
       RATE_LIMIT: '0',

@@ -8,7 +8,7 @@
  *   await app.setOffline(true);
  *   await app.clock.moveTo('2027-05-12 09:00'); // or .advance(ms), .skipTo(time)
  *   await app.relaunch();                      // storage is kept
- *   app.standin.fail('air', 'hang');           // see docs/standin.md
+ *   app.standin.fail('air', 'reset');          // see docs/standin.md
  *   await app.server.db.selectFrom(…);
  *   assert.deepEqual(app.errors, []);          // app.requests lists the API calls
  */

@@ -5,6 +5,7 @@ import { pino } from 'pino';
 
 import { createForecastService } from '../../src/forecast/service.ts';
 import { createStore, openStore } from './databases.ts';
+import { PATIENT } from './patient.ts';
 
 /** `2026-07-15 09:40` on Korea's clock. */
 export const kst = (text) => Date.parse(`${text.replace(' ', 'T')}+09:00`);
@@ -18,9 +19,6 @@ export const CELLS = [
     allRegions().map((region) => [`${region.gridX},${region.gridY}`, region])
   ).values(),
 ];
-
-/** So long that a busy machine never makes a test stop waiting. */
-export const PATIENT = { brief: 60_000, full: 60_000, call: 60_000 };
 
 export const stampOf = (bundle, product) =>
   bundle.sources.find((stamp) => stamp.product === product);
