@@ -4,7 +4,7 @@ import { existsSync, rmSync } from 'node:fs';
 export const FULL_TABLE = 'core/src/regions/tables/full.json';
 export const REFERENCE_GRID = '../shared/regions/kma-grid-2026-07.csv';
 
-export const generateTable = (out: string): void => {
+const generateTable = (out: string): void => {
   execFileSync(process.execPath, [
     '--import',
     'tsx',

@@ -1,12 +1,5 @@
-export type { Call } from './gateway/callLog.ts';
-export type { Failure } from './gateway/failures.ts';
-export type { StandinOptions } from './gateway/gateway.ts';
 export { startStandin } from './httpServer.ts';
-export type { Standin } from './httpServer.ts';
 export { createStandin } from './inProcess.ts';
-export type { InProcessStandin } from './inProcess.ts';
 export { pathOf } from './operations.ts';
-export type { Operation, Target } from './operations.ts';
 export { SCENARIO_NAMES, seasonalScenario } from './scenarios.ts';
-export type { Outage, Scenario } from './scenarios.ts';
-export type { Spell, WarningEvent } from './weather/model.ts';
+export type { Scenario } from './scenarios.ts';

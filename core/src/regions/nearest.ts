@@ -6,7 +6,7 @@ import { UNITS_PER_DEGREE } from './table.ts';
 export type Position = Pick<Region, 'lat' | 'lon'>;
 
 /** A position farther than this from every region is outside Korea. */
-export const MAX_DISTANCE_METRES = 50_000;
+const MAX_DISTANCE_METRES = 50_000;
 
 /** geolib rounds to whole metres, so rows this much farther may still tie. */
 const ROUNDING_METRES = 2;

@@ -1,7 +1,6 @@
 import type { Language } from '../model/fields.ts';
 import { sayClock } from './dates.ts';
-import { formatMeasure, formatTemp } from './figures.ts';
-import type { Unit } from './figures.ts';
+import { formatTemp } from './figures.ts';
 import { translator } from './translator.ts';
 
 /** Rewrites a written line for a screen reader, which drops "−" and garbles units. */
@@ -33,9 +32,3 @@ export const spokenTemp = (
   lang: Language,
   value: number | null | undefined
 ): string => speak(lang, formatTemp(value));
-
-export const spokenMeasure = (
-  lang: Language,
-  unit: Unit,
-  value: number | null | undefined
-): string => speak(lang, formatMeasure(lang, unit, value));

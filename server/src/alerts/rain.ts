@@ -3,7 +3,7 @@ import {
   HOUR,
   type Instant,
   koreaIso,
-  MINUTE,
+  OBSERVATION_COUNTS_FOR,
   type Precipitation,
   rainAlert,
   type Region,
@@ -15,7 +15,6 @@ import { choseRainAndHadNoneAfter, fanOut } from '../storage/fanOut.ts';
 import type { AlertContext } from './context.ts';
 
 const QUIET_SPELL = 3 * HOUR;
-const CURRENT_FOR = 90 * MINUTE;
 
 interface Onset {
   at: Instant;
@@ -29,7 +28,7 @@ const onsetIn = (
 ): Onset | null =>
   latest?.precipitation &&
   latest.precipitation !== 'dry' &&
-  now - latest.at <= CURRENT_FOR &&
+  now - latest.at <= OBSERVATION_COUNTS_FOR &&
   hourBefore?.precipitation === 'dry' &&
   hourBefore.at === latest.at - HOUR
     ? { at: latest.at, precipitation: latest.precipitation }

@@ -4,4 +4,3 @@ export {
   selectForecastFailure,
   selectIsRefreshing,
 } from './selectors';
-export { bundleReceived } from './slice';

@@ -61,7 +61,7 @@ const slice = createSlice({
       check.misses = payload.isComplete ? 0 : check.misses + 1;
     },
     bundleReceived: {
-      prepare: (bundle: ForecastBundle, etag: string | null = null) => ({
+      prepare: (bundle: ForecastBundle, etag: string | null) => ({
         payload: bundle,
         meta: { etag },
       }),
