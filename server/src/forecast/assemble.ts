@@ -12,6 +12,7 @@ import {
   startOfHour,
   startOfKoreaDay,
   type Warning,
+  WEEK_DAYS,
 } from '@weather-prep/core';
 import { uvAreaCodes } from '@weather-prep/core/regions';
 
@@ -30,7 +31,6 @@ import { missingSources, stampsOf, validity } from './stamps.ts';
 import { wireTime } from './wireTime.ts';
 
 const HOURS_SHOWN = 24;
-const DAYS_SHOWN = 7;
 
 const localUv = (
   region: Region,
@@ -123,7 +123,7 @@ export const assembleBundle = (
         ? observation.tempC
         : null,
   };
-  const daily = Array.from({ length: DAYS_SHOWN }, (_, index) => {
+  const daily = Array.from({ length: WEEK_DAYS }, (_, index) => {
     const midnight = startOfKoreaDay(now) + index * DAY;
     return { ...dayOf(daySources, midnight, now), airGrade: dustOn(midnight) };
   });

@@ -3,8 +3,8 @@ import {
   highest,
   HOUR,
   type Instant,
+  isWetChance,
   lowest,
-  RULES,
   type Sky,
   startOfHour,
   summariseHalfDay,
@@ -28,9 +28,6 @@ type DayFigures = Omit<DailyPoint, 'date'>;
 
 const NO_RANGE: Range = { minC: null, maxC: null };
 
-const DECISIVE_CHANCE =
-  RULES.umbrella.find(({ measure }) => measure === 'popPct')?.needed ?? 0;
-
 const soundRange = (minC: number | null, maxC: number | null): Range =>
   minC !== null && maxC !== null && minC > maxC ? NO_RANGE : { minC, maxC };
 
@@ -47,9 +44,7 @@ const halfDay = (
   const hasHole = times.some(
     (at) => at >= startOfHour(now) && outlook.slots.get(at)?.popPct == null
   );
-  return hasHole && (half.pop ?? 0) < DECISIVE_CHANCE
-    ? { ...half, pop: null }
-    : half;
+  return hasHole && !isWetChance(half.pop) ? { ...half, pop: null } : half;
 };
 
 /**
